@@ -1,0 +1,26 @@
+import { format } from 'date-fns/format';
+
+import type { Day, Instant } from '@/core/models/fields';
+
+import { dayOf, noonOn, timeOf } from './days';
+
+/** "4 Jan 2027" */
+export function formatDay(day: Day): string {
+  return format(noonOn(day), 'd MMM yyyy');
+}
+
+/** "4 January 2027" */
+export function formatLongDay(day: Day): string {
+  return format(noonOn(day), 'd MMMM yyyy');
+}
+
+/** "4 Jan", with the year only when it is not this one. */
+export function formatShortDay(day: Day, now: Date): string {
+  const date = noonOn(day);
+  return date.getFullYear() === now.getFullYear() ? format(date, 'd MMM') : formatDay(day);
+}
+
+/** "4 Jan, 18:04" */
+export function formatMoment(instant: Instant, now: Date): string {
+  return `${formatShortDay(dayOf(instant), now)}, ${timeOf(instant)}`;
+}

@@ -1,0 +1,27 @@
+import { data as iso4217 } from 'currency-codes';
+
+export interface Currency {
+  code: string;
+  name: string;
+  digits: number;
+}
+
+// ISO 4217 also lists metals, bond units and test codes. They all start with X, as do these.
+const SHARED_CURRENCIES = ['XAF', 'XCD', 'XOF', 'XPF'];
+
+export const CURRENCIES: readonly Currency[] = iso4217
+  .filter(({ code }) => !code.startsWith('X') || SHARED_CURRENCIES.includes(code))
+  .map(({ code, currency, digits }) => ({ code, name: currency, digits }));
+
+const DIGITS_BY_CODE = new Map(CURRENCIES.map(({ code, digits }) => [code, digits]));
+
+export function isCurrency(code: string): boolean {
+  return DIGITS_BY_CODE.has(code);
+}
+
+/** How many decimals the currency has: 2 for EUR, 0 for JPY, 3 for JOD. */
+export function currencyDigits(code: string): number {
+  const digits = DIGITS_BY_CODE.get(code);
+  if (digits === undefined) throw new Error(`Unknown currency: ${code}`);
+  return digits;
+}

@@ -1,0 +1,38 @@
+// Letters and marks that Unicode does not decompose, with what people type in their place.
+const PLAIN_FORMS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '„': '"',
+};
+const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+
+/** Text as search compares it: without case or accents, and with one decimal mark. */
+export function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{Mn}\p{Cf}]/gu, '')
+    .replace(HAS_PLAIN_FORM, (character) => PLAIN_FORMS[character] ?? character)
+    .replace(/(\d),/g, '$1.');
+}
+
+export function foldAll(...texts: (string | null)[]): string {
+  return fold(texts.filter(Boolean).join('\n'));
+}
+
+export const MAX_QUERY_LENGTH = 200;
+
+export function searchWords(query: string): string[] {
+  return [...new Set(fold(query).split(/\s+/).filter(Boolean))];
+}

@@ -1,0 +1,25 @@
+/** "1 page", "1,200 pages" */
+export function countOf(count: number, singular: string, plural: string = `${singular}s`): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+}
+
+/** "Northside Fitness · Cancellation", leaving out what is absent. */
+export function joinFacts(...facts: (string | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** The start of a text on one line, cut between characters and never inside an emoji. */
+export function shorten(text: string, maxLength: number): string {
+  const line = text.trim().replace(/\s+/g, ' ');
+  if (line.length <= maxLength) return line;
+  const start = line.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '');
+  return `${start.trimEnd()}…`;
+}
+
+export const MEGABYTE = 1024 * 1024;
+
+/** "340 KB", "1.2 MB" */
+export function formatSize(bytes: number): string {
+  if (bytes < MEGABYTE) return `${Math.ceil(bytes / 1024)} KB`;
+  return `${(bytes / MEGABYTE).toFixed(1)} MB`;
+}

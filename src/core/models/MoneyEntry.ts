@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { amountMinorSchema, daySchema, idSchema } from './fields';
+
+/** A further charge or a refund received, in the case's currency. */
+export const moneyEntrySchema = z.object({
+  id: idSchema,
+  caseId: idSchema,
+  kind: z.enum(['charge', 'refund']),
+  amountMinor: amountMinorSchema.min(1, 'Enter an amount above zero.'),
+  date: daySchema,
+});
+
+export type MoneyEntry = z.infer<typeof moneyEntrySchema>;

@@ -35,6 +35,7 @@ export function aCase(overrides: Partial<Case> = {}): Case {
     cardLastFour: null,
     deliveredOn: null,
     expectedOn: null,
+    complainedOn: null,
     finalResponseOn: null,
     createdAt: LAST_MONTH,
     updatedAt: LAST_MONTH,

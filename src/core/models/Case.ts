@@ -43,7 +43,8 @@ export const caseSchema = z.object({
   deliveredOn: daySchema.nullable(),
   /** When goods that never came should have arrived. */
   expectedOn: daySchema.nullable(),
-  /** When a bank gave its final response to a complaint. */
+  /** When the user complained to a bank, and when it gave its final response. */
+  complainedOn: daySchema.nullable(),
   finalResponseOn: daySchema.nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,

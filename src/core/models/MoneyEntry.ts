@@ -12,3 +12,8 @@ export const moneyEntrySchema = z.object({
 });
 
 export type MoneyEntry = z.infer<typeof moneyEntrySchema>;
+
+export const MONEY_ENTRY_LABELS: Record<MoneyEntry['kind'], string> = {
+  refund: 'Refund received',
+  charge: 'Further charge',
+};

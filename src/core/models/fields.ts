@@ -24,8 +24,8 @@ export function textSchema(maxLength: number): z.ZodString {
   return z.string().max(maxLength, `Use at most ${countOf(maxLength, 'character')}.`);
 }
 
-// iOS cuts a bound SQL text short at a NUL, which pasted text can hold.
-function tidy(typed: string): string {
+/** Text as it is stored: without space around it, and without the NULs that a paste can hold. */
+export function tidy(typed: string): string {
   return typed.replaceAll('\0', '').trim();
 }
 

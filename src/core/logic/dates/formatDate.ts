@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 import type { Day, Instant } from '@/core/models/fields';
 
-import { dayOf, noonOn, timeOf } from './days';
+import { dayOf, daysBetween, noonOn, timeOf } from './days';
 
 /** "4 Jan 2027" */
 export function formatDay(day: Day): string {
@@ -18,6 +18,13 @@ export function formatLongDay(day: Day): string {
 export function formatShortDay(day: Day, now: Date): string {
   const date = noonOn(day);
   return date.getFullYear() === now.getFullYear() ? format(date, 'd MMM') : formatDay(day);
+}
+
+/** "today", "tomorrow" or "4 Jan" */
+export function formatNearDay(day: Day, now: Date): string {
+  const daysAway = daysBetween(dayOf(now), day);
+  if (daysAway === 0) return 'today';
+  return daysAway === 1 ? 'tomorrow' : formatShortDay(day, now);
 }
 
 /** "4 Jan, 18:04" */

@@ -29,3 +29,7 @@ export function balanceOf(
   const chargedMinor = (claim.amountMinor ?? 0) + sumOf(entries, 'charge');
   return balanceFromSums(chargedMinor, sumOf(entries, 'refund'));
 }
+
+export function isPaidBack(balance: Balance | null): boolean {
+  return balance !== null && balance.chargedMinor > 0 && balance.outstandingMinor === 0;
+}

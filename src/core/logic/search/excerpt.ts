@@ -27,11 +27,11 @@ function aroundMatch(text: string, words: readonly string[]): string {
   return (start > 0 ? '…' : '') + shorten(text.slice(start), MAX_WORD_LENGTH);
 }
 
-/** The words around the first match, as they were written. Empty when nothing matches. */
-export function excerptOf(text: string, words: readonly string[]): ExcerptWord[] {
+/** The text around the first `focus`, as it was written, with every searched word marked. */
+export function excerptOf(text: string, focus: string, words: readonly string[]): ExcerptWord[] {
   const matches = (written: string): boolean => words.some((word) => fold(written).includes(word));
   const written = text.trim().split(/\s+/);
-  const first = written.findIndex(matches);
+  const first = written.findIndex((word) => fold(word).includes(focus));
   if (first === -1) return [];
 
   return written

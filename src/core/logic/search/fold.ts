@@ -1,3 +1,6 @@
+import type { Case } from '@/core/models/Case';
+import type { Evidence } from '@/core/models/Evidence';
+
 // Letters and marks that Unicode does not decompose, with what people type in their place.
 const PLAIN_FORMS: Record<string, string> = {
   ß: 'ss',
@@ -27,8 +30,12 @@ export function fold(text: string): string {
     .replace(/(\d),/g, '$1.');
 }
 
-export function foldAll(...texts: (string | null)[]): string {
-  return fold(texts.filter(Boolean).join('\n'));
+export function foldCase({ title, company, reference, notes }: Case): string {
+  return fold([title, company, reference, notes].join('\n'));
+}
+
+export function searchableText({ text, ocrText, caption, fileName }: Evidence): string {
+  return [text, ocrText, caption, fileName].join('\n');
 }
 
 export const MAX_QUERY_LENGTH = 200;

@@ -8,6 +8,12 @@ export function joinFacts(...facts: (string | null | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
 
+/** "company, amount and date" */
+export function listInWords(items: readonly string[]): string {
+  if (items.length < 2) return items.join('');
+  return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
 /** The start of a text on one line, cut between characters and never inside an emoji. */
 export function shorten(text: string, maxLength: number): string {
   const line = text.trim().replace(/\s+/g, ' ');

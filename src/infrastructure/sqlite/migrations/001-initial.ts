@@ -17,6 +17,7 @@ CREATE TABLE cases (
   cardLastFour TEXT,
   deliveredOn TEXT,
   expectedOn TEXT,
+  complainedOn TEXT,
   finalResponseOn TEXT,
   createdAt TEXT NOT NULL,
   updatedAt TEXT NOT NULL,

@@ -1,6 +1,6 @@
 import type { SqlDriver } from '@/core/interfaces/SqlDriver';
 import type { CaseRepository } from '@/core/interfaces/Storage';
-import { foldAll } from '@/core/logic/search/fold';
+import { foldCase } from '@/core/logic/search/fold';
 import { caseSchema, type Case } from '@/core/models/Case';
 import { caseSummarySchema, type CaseSummary } from '@/core/models/CaseSummary';
 
@@ -45,6 +45,6 @@ export class CaseTable extends Table<Case> implements CaseRepository {
   }
 
   protected override toRow(claim: Case): FlatRecord {
-    return { ...claim, folded: foldAll(claim.title, claim.company, claim.reference, claim.notes) };
+    return { ...claim, folded: foldCase(claim) };
   }
 }

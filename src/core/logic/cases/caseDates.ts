@@ -1,0 +1,31 @@
+import type { Case, CaseType } from '@/core/models/Case';
+import type { Day } from '@/core/models/fields';
+
+/** What a case's `incidentDate` is called, which depends on the kind of dispute. */
+export const INCIDENT_DATE_LABELS = {
+  refund: 'Purchase date',
+  warranty: 'Purchase date',
+  delivery: 'Purchase date',
+  cancellation: 'Charge date',
+  billing: 'Charge date',
+  bankDispute: 'Charge date',
+  freeTrial: 'Start date',
+  supportFollowUp: 'Incident date',
+  other: 'Incident date',
+} as const satisfies Record<CaseType, string>;
+
+/** The day the case's own amount was paid, as far as the user has said. */
+export function paymentDate(claim: Case): Day | null {
+  const label = INCIDENT_DATE_LABELS[claim.type];
+  const isDateOfPayment = label === 'Purchase date' || label === 'Charge date';
+  return claim.paidOn ?? (isDateOfPayment ? claim.incidentDate : null);
+}
+
+export function deadlineProblem({
+  type,
+  incidentDate,
+  deadline,
+}: Pick<Case, 'type' | 'incidentDate' | 'deadline'>): string | null {
+  if (!incidentDate || !deadline || deadline >= incidentDate) return null;
+  return `The deadline cannot be before the ${INCIDENT_DATE_LABELS[type].toLowerCase()}.`;
+}

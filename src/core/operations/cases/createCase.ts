@@ -1,0 +1,76 @@
+import type { Records } from '@/core/interfaces/Storage';
+import { nowInstant } from '@/core/logic/dates/days';
+import type { Case } from '@/core/models/Case';
+
+import { insertEvidence } from '../evidence/insertEvidence';
+import { fileEvidence } from '../evidence/newEvidence';
+import { writeWithFile } from '../evidence/writeWithFile';
+import type { DraftReceipt } from '../ocr/readDraftReceipt';
+import type { Services } from '../Services';
+import { logEvent } from '../timeline/logEvent';
+
+export type CaseFields = Pick<
+  Case,
+  | 'title'
+  | 'type'
+  | 'company'
+  | 'amountMinor'
+  | 'currency'
+  | 'incidentDate'
+  | 'deadline'
+  | 'reference'
+  | 'notes'
+>;
+
+function newCase({ device }: Services, fields: CaseFields): Case {
+  const now = nowInstant();
+  return {
+    ...fields,
+    id: device.crypto.randomId(),
+    status: 'open',
+    paymentMethod: null,
+    paidOn: null,
+    cardLastFour: null,
+    deliveredOn: null,
+    expectedOn: null,
+    complainedOn: null,
+    finalResponseOn: null,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+async function insertCase(services: Services, records: Records, claim: Case): Promise<void> {
+  await records.cases.insert(claim);
+  await logEvent(services, records, {
+    caseId: claim.id,
+    type: 'caseCreated',
+    text: 'Case created',
+  });
+}
+
+/** A receipt that the case was started from becomes its first evidence, with the text already read. */
+export async function createCase(
+  services: Services,
+  fields: CaseFields,
+  receipt: DraftReceipt | null = null,
+): Promise<Case> {
+  const claim = newCase(services, fields);
+  if (!receipt) {
+    await services.storage.write((records) => insertCase(services, records, claim));
+    return claim;
+  }
+
+  const photo = fileEvidence(services, claim.id, receipt.file);
+  await writeWithFile(services, receipt.file, photo.filePath, async (records) => {
+    await insertCase(services, records, claim);
+    return insertEvidence(services, records, {
+      ...photo,
+      kind: 'receipt',
+      date: receipt.reading.date ?? photo.date,
+      ocrText: receipt.text,
+      ocrState: receipt.text === null ? 'failed' : 'done',
+    });
+  });
+  return claim;
+}

@@ -1,0 +1,47 @@
+import type { PickedFile } from '@/core/interfaces/Capture';
+import { refuse } from '@/core/logic/refusal';
+
+import { discardFiles } from '../files/discardFiles';
+import { startOcr } from '../ocr/startOcr';
+import type { Services } from '../Services';
+import { insertEvidence, type AddOutcome, type EvidenceTarget } from './insertEvidence';
+import { fileEvidence } from './newEvidence';
+import { nameOf, stageFile } from './stageFile';
+import { writeWithFile } from './writeWithFile';
+
+async function addFile(
+  services: Services,
+  { caseId, proofItem }: EvidenceTarget,
+  picked: PickedFile,
+): Promise<AddOutcome> {
+  const file = await stageFile(services, picked);
+  if (file.status === 'refused') return file;
+
+  const item = fileEvidence(services, caseId, file);
+  try {
+    return await writeWithFile(services, file, item.filePath, (records) =>
+      insertEvidence(services, records, item, proofItem),
+    );
+  } finally {
+    await discardFiles(services, [file.path]);
+  }
+}
+
+/** Gives one outcome a file. A file that fails does not stop the others. */
+export async function addFiles(
+  services: Services,
+  target: EvidenceTarget,
+  files: readonly PickedFile[],
+): Promise<AddOutcome[]> {
+  const outcomes: AddOutcome[] = [];
+  for (const file of files) {
+    try {
+      outcomes.push(await addFile(services, target, file));
+    } catch (fault) {
+      services.device.system.logFault(fault);
+      outcomes.push(refuse(`${nameOf(file)} could not be saved. Check that the phone has space.`));
+    }
+  }
+  startOcr(services);
+  return outcomes;
+}

@@ -1,0 +1,36 @@
+import type { PickedFile } from '@/core/interfaces/Capture';
+import { readReceipt, type ReceiptReading } from '@/core/logic/receipts/readReceipt';
+import { refuse, type Refusal } from '@/core/logic/refusal';
+
+import { stageFile, type StagedFile } from '../evidence/stageFile';
+import { discardFiles } from '../files/discardFiles';
+import type { Services } from '../Services';
+import { recognizeImage } from './recognizeImage';
+
+/** A photo that waits in the cache for the case that is being started from it. */
+export interface DraftReceipt {
+  status: 'read';
+  file: StagedFile;
+  /** Null when the recogniser failed. The photo is still worth keeping. */
+  text: string | null;
+  reading: ReceiptReading;
+}
+
+export async function readDraftReceipt(
+  services: Services,
+  photo: PickedFile,
+): Promise<DraftReceipt | Refusal> {
+  const { system } = services.device;
+  const file = await stageFile(services, photo);
+  if (file.status === 'refused') return file;
+  if (file.mimeType === 'application/pdf') {
+    await discardFiles(services, [file.path]);
+    return refuse('Only a photo can fill in a case. Add the PDF as evidence after you save.');
+  }
+
+  const text = await recognizeImage(services, file.path).catch((fault: unknown) => {
+    system.logFault(fault);
+    return null;
+  });
+  return { status: 'read', file, text, reading: readReceipt(text ?? '', system.locale()) };
+}

@@ -1,0 +1,87 @@
+import { inDocuments } from '@/core/logic/paths';
+
+import { sweepOrphans } from '../files/sweepOrphans';
+import type { Cancelled, LongJob } from '../LongJob';
+import { startOcr } from '../ocr/startOcr';
+import { reconcileNotifications } from '../reminders/reconcileNotifications';
+import type { Services } from '../Services';
+import { discardStagedBackup } from './discardStagedBackup';
+import type { StagedBackup } from './stageBackup';
+import { findFileFlaw } from './steps/hashChecks';
+import { insertRow } from './steps/insertRow';
+import { between, followJob, JobCancelled, type Advance } from './steps/progress';
+
+type ImportMode = 'merge' | 'replace';
+
+interface Imported {
+  status: 'imported';
+  addedCases: number;
+  /** Of every kind, the cases included. */
+  addedRecords: number;
+}
+
+/**
+ * Puts the files beside the old ones, then changes all rows in one transaction, so a kill at any
+ * point leaves the old data or the new. The staged backup is used up, whatever the outcome.
+ */
+export async function importBackup(
+  services: Services,
+  staged: StagedBackup,
+  mode: ImportMode,
+  job: LongJob,
+): Promise<Imported | Cancelled> {
+  const { logFault } = services.device.system;
+  const advance = followJob(job);
+  try {
+    await placeFiles(services, staged, between(0, 0.3, advance));
+    const imported = await storeRows(services, staged, mode, between(0.3, 1, advance));
+    // The data is in, so a fault from here on is no failure: the next launch does this again.
+    await reconcileNotifications(services).catch(logFault);
+    startOcr(services);
+    return imported;
+  } catch (error) {
+    if (error instanceof JobCancelled) return { status: 'cancelled' };
+    throw error;
+  } finally {
+    await discardStagedBackup(services, staged);
+    await sweepOrphans(services).catch(logFault);
+  }
+}
+
+async function placeFiles(
+  services: Services,
+  { area, files }: StagedBackup,
+  advance: Advance,
+): Promise<void> {
+  for (const [index, file] of files.entries()) {
+    await advance(index / files.length);
+    const target = inDocuments(file.filePath);
+    // A move first deletes what is in its way, so a sound copy is left alone.
+    const isNeeded = (await findFileFlaw(services, file, target)) !== null;
+    if (isNeeded) await services.device.files.move(area.filePath(file.ownerId), target);
+  }
+}
+
+function storeRows(
+  { storage }: Services,
+  { area, settings }: StagedBackup,
+  mode: ImportMode,
+  advance: Advance,
+): Promise<Imported> {
+  return storage.write(async (records) => {
+    if (mode === 'replace') {
+      await records.cases.removeAll();
+      await records.settings.update(settings);
+    }
+
+    const imported: Imported = { status: 'imported', addedCases: 0, addedRecords: 0 };
+    await area.forEachRow(advance, async (record) => {
+      if (await records[record.table].find(record.row.id)) return;
+      await insertRow(records, record);
+      imported.addedRecords += 1;
+      if (record.table === 'cases') imported.addedCases += 1;
+    });
+    await advance(1);
+    return imported;
+  });
+}

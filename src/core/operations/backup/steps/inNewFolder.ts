@@ -1,0 +1,25 @@
+import type { AppPath } from '@/core/interfaces/FileStore';
+import { BackupRefused } from '@/core/logic/backup/refusals';
+import { inScratch } from '@/core/logic/paths';
+import { refuse, type Refusal } from '@/core/logic/refusal';
+import { discardFiles } from '@/core/operations/files/discardFiles';
+import type { Cancelled } from '@/core/operations/LongJob';
+import type { Services } from '@/core/operations/Services';
+
+import { JobCancelled } from './progress';
+
+/** Gives the work a scratch folder, which is kept only if the work succeeds. */
+export async function inNewFolder<Result>(
+  services: Services,
+  work: (folder: AppPath) => Promise<Result>,
+): Promise<Result | Refusal | Cancelled> {
+  const folder = inScratch(services.device.crypto.randomId());
+  try {
+    return await work(folder);
+  } catch (error) {
+    await discardFiles(services, [folder]);
+    if (error instanceof BackupRefused) return refuse(error.message);
+    if (error instanceof JobCancelled) return { status: 'cancelled' };
+    throw error;
+  }
+}

@@ -1,0 +1,27 @@
+import type { LongJob } from '@/core/operations/LongJob';
+
+/** Thrown from wherever the work stands, which also rolls back a transaction around it. */
+export class JobCancelled extends Error {}
+
+/** Reports a fraction from 0 to 1. Throws `JobCancelled` once the user has cancelled. */
+export type Advance = (fraction: number) => Promise<void>;
+
+const MAX_BUSY_MILLISECONDS = 50;
+
+export function followJob(job: LongJob): Advance {
+  let busySince = performance.now();
+  return async (fraction) => {
+    job.onProgress(fraction);
+    // Many file calls block, so awaiting them does not let the screen draw or take a tap.
+    if (performance.now() - busySince >= MAX_BUSY_MILLISECONDS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      busySince = performance.now();
+    }
+    if (job.signal.aborted) throw new JobCancelled();
+  };
+}
+
+/** Lets one step count from 0 to 1 within its share of the whole. */
+export function between(from: number, to: number, advance: Advance): Advance {
+  return (fraction) => advance(from * (1 - fraction) + to * fraction);
+}

@@ -1,0 +1,42 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+import type { Security } from '@/core/interfaces/Security';
+
+const FULL_BLUR = 1;
+
+let openPrompt: Promise<boolean> | null = null;
+
+export const expoSecurity: Security = {
+  async unlockMethod() {
+    const level = await getEnrolledLevelAsync();
+    if (level === SecurityLevel.NONE) return 'none';
+    return level === SecurityLevel.SECRET ? 'passcode' : 'biometrics';
+  },
+
+  // A second prompt would cancel the first, so a second caller waits for the same answer.
+  authenticate(reason) {
+    openPrompt ??= authenticateAsync({ promptMessage: reason, disableDeviceFallback: false })
+      .then(({ success }) => success)
+      .finally(() => {
+        openPrompt = null;
+      });
+    return openPrompt;
+  },
+
+  hideInAppSwitcher(isHidden) {
+    if (Platform.OS === 'ios') {
+      return isHidden
+        ? enableAppSwitcherProtectionAsync(FULL_BLUR)
+        : disableAppSwitcherProtectionAsync();
+    }
+    // Android has one switch for the app switcher and for screenshots.
+    return isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+  },
+};

@@ -1,0 +1,34 @@
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  XML,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+import { join } from 'node:path';
+
+const RULES_NAME = 'data_extraction_rules';
+const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+
+const withRulesFile: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (mod) => {
+      const nothing = { exclude: DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) };
+      await XML.writeXMLAsync({
+        path: join(mod.modRequest.platformProjectRoot, `app/src/main/res/xml/${RULES_NAME}.xml`),
+        xml: { 'data-extraction-rules': { 'cloud-backup': nothing, 'device-transfer': nothing } },
+      });
+      return mod;
+    },
+  ]);
+
+/** Since Android 12, `allowBackup: false` no longer stops a copy from one phone to another. */
+const withoutAndroidTransfer: ConfigPlugin = (config) =>
+  withAndroidManifest(withRulesFile(config), (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.$['android:dataExtractionRules'] = `@xml/${RULES_NAME}`;
+    return mod;
+  });
+
+export default withoutAndroidTransfer;

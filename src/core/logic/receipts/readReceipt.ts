@@ -1,13 +1,22 @@
 import type { PhoneLocale } from '@/core/interfaces/System';
 import type { Day } from '@/core/models/fields';
 
-import { currencyDigits, isCurrency } from '../money/currencies';
-import { shorten } from '../text/wording';
+import { isCurrency } from '../money/currencies';
+import { findDate } from './date/findDate';
+import { usualOrder } from './date/usualOrder';
+import { findCountry } from './findCountry';
+import { findReference } from './findReference';
+import { findMerchant } from './merchant/findMerchant';
+import { findAmounts } from './money/findAmounts';
+import { findCurrency } from './money/findCurrency';
+import { findTotal } from './money/findTotal';
+import { toRows } from './rows';
 
 export interface ReceiptReading {
   merchant: string | null;
   /** With "." and no grouping, and no more decimals than the currency has: "1234.50". */
   total: string | null;
+  /** The one that is printed, or the phone's for a total that is printed without one. */
   currency: string | null;
   date: Day | null;
   reference: string | null;
@@ -18,14 +27,18 @@ export function readReceipt(
   text: string,
   locale: Pick<PhoneLocale, 'tag' | 'country' | 'currency'>,
 ): ReceiptReading {
-  const currency = locale.currency && isCurrency(locale.currency) ? locale.currency : null;
-  const figure = /\btotal\D{0,10}(\d{1,6}[.,]\d\d)\b/i.exec(text)?.[1];
-  const digits = currency ? currencyDigits(currency) : 2;
+  const rows = toRows(text);
+  const amounts = findAmounts(rows);
+  const shopCountry = findCountry(rows);
+  const phoneCurrency = locale.currency && isCurrency(locale.currency) ? locale.currency : null;
+  const printedCurrency = findCurrency(amounts, shopCountry, phoneCurrency);
+  const total = findTotal(amounts, printedCurrency ?? phoneCurrency);
+
   return {
-    merchant: shorten(text.trim().split('\n', 1).join(''), 120) || null,
-    total: figure ? Number(figure.replace(',', '.')).toFixed(digits) : null,
-    currency,
-    date: null,
-    reference: null,
+    merchant: findMerchant(rows),
+    total,
+    currency: printedCurrency ?? (total === null ? null : phoneCurrency),
+    date: findDate(rows, usualOrder({ currency: printedCurrency, country: shopCountry }, locale)),
+    reference: findReference(rows),
   };
 }

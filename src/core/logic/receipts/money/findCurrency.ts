@@ -1,0 +1,33 @@
+import { best } from '../best';
+import { countryOf, currenciesOf } from './currencySigns';
+import { hasCents } from './figures';
+import type { Amount } from './findAmounts';
+import { isTotal } from './roleOf';
+
+/** Beside an item, letters such as "CUP", "PEN" or "Ft" are more likely part of its name. */
+function votesOf({ figure, role }: Amount): number {
+  if (isTotal(role)) return 5;
+  if (role !== 'item') return 2;
+  return hasCents(figure) && /\p{Sc}|^eur/iu.test(figure.sign ?? '') ? 1 : 0;
+}
+
+/** The currency that is printed. The shop's country or else the phone settles a shared sign. */
+export function findCurrency(
+  amounts: readonly Amount[],
+  shopCountry: string | null,
+  phoneCurrency: string | null,
+): string | null {
+  const votes = new Map<string, number>();
+  for (const amount of amounts) {
+    const { sign } = amount.figure;
+    if (sign) votes.set(sign, (votes.get(sign) ?? 0) + votesOf(amount));
+  }
+  const meanings = currenciesOf(best(votes.keys(), (sign) => votes.get(sign) ?? 0) ?? '');
+  return (
+    meanings.find((code) => votes.has(code)) ??
+    meanings.find((code) => countryOf(code) === shopCountry) ??
+    meanings.find((code) => code === phoneCurrency) ??
+    meanings[0] ??
+    null
+  );
+}

@@ -86,11 +86,8 @@ function findBrokenContent(record: RowRecord, file: HeldFile | null): string | n
   return record.table === 'evidence' ? findBrokenEvidence(record.row) : null;
 }
 
-function findBrokenEvidence({ text, mimeType, sizeBytes, ocrState }: EvidenceRow): string | null {
+function findBrokenEvidence({ text, mimeType, sizeBytes }: EvidenceRow): string | null {
   if (text === null && (mimeType === null || !sizeBytes)) return 'has neither a file nor text';
   if (text !== null && (mimeType !== null || sizeBytes !== null)) return 'has both a file and text';
-  if (ocrState === 'pending' && !mimeType?.startsWith('image/')) {
-    return 'is waiting to have its text read, but is not an image';
-  }
   return null;
 }

@@ -28,6 +28,7 @@ const FIELD_LABELS: Record<string, string> = {
   capturedAt: 'time added',
   cardLastFour: 'card ending',
   caseId: 'case',
+  complainedOn: 'complaint date',
   contentSha256: 'content hash',
   createdAt: 'creation date',
   deliveredOn: 'delivery date',

@@ -1,3 +1,5 @@
+import type { Records } from '@/core/interfaces/Storage';
+import type { RowRecord } from '@/core/logic/backup/format';
 import { inDocuments } from '@/core/logic/paths';
 
 import { sweepOrphans } from '../files/sweepOrphans';
@@ -30,13 +32,11 @@ export async function importBackup(
   mode: ImportMode,
   job: LongJob,
 ): Promise<Imported | Cancelled> {
-  const { logFault } = services.device.system;
   const advance = followJob(job);
   try {
     await placeFiles(services, staged, between(0, 0.3, advance));
     const imported = await storeRows(services, staged, mode, between(0.3, 1, advance));
-    // The data is in, so a fault from here on is no failure: the next launch does this again.
-    await reconcileNotifications(services).catch(logFault);
+    await reconcileNotifications(services);
     startOcr(services);
     return imported;
   } catch (error) {
@@ -44,7 +44,7 @@ export async function importBackup(
     throw error;
   } finally {
     await discardStagedBackup(services, staged);
-    await sweepOrphans(services).catch(logFault);
+    await sweepOrphans(services).catch(services.device.system.logFault);
   }
 }
 
@@ -76,7 +76,7 @@ function storeRows(
 
     const imported: Imported = { status: 'imported', addedCases: 0, addedRecords: 0 };
     await area.forEachRow(advance, async (record) => {
-      if (await records[record.table].find(record.row.id)) return;
+      if (mode === 'merge' && (await isOnPhone(records, record))) return;
       await insertRow(records, record);
       imported.addedRecords += 1;
       if (record.table === 'cases') imported.addedCases += 1;
@@ -84,4 +84,13 @@ function storeRows(
     await advance(1);
     return imported;
   });
+}
+
+async function isOnPhone(records: Records, { table, row }: RowRecord): Promise<boolean> {
+  if (await records[table].find(row.id)) return true;
+  if (table !== 'proofLinks') return false;
+
+  // A checklist entry that was unticked and ticked again is the same entry under a new id.
+  const links = await records.proofLinks.ofCase(row.caseId);
+  return links.some((link) => link.evidenceId === row.evidenceId && link.item === row.item);
 }

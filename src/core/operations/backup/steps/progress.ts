@@ -6,13 +6,13 @@ export class JobCancelled extends Error {}
 /** Reports a fraction from 0 to 1. Throws `JobCancelled` once the user has cancelled. */
 export type Advance = (fraction: number) => Promise<void>;
 
-const MAX_BUSY_MILLISECONDS = 50;
+const MAX_BUSY_MILLISECONDS = 100;
 
 export function followJob(job: LongJob): Advance {
   let busySince = performance.now();
   return async (fraction) => {
     job.onProgress(fraction);
-    // Many file calls block, so awaiting them does not let the screen draw or take a tap.
+    // Awaiting a call that answers at once does not let the screen draw or take a tap.
     if (performance.now() - busySince >= MAX_BUSY_MILLISECONDS) {
       await new Promise((resolve) => setTimeout(resolve, 0));
       busySince = performance.now();

@@ -32,5 +32,5 @@ export function level(boxes: readonly Box[], tilt: number): Box[] {
 }
 
 export function median(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+  return new Float64Array(values).sort()[Math.floor(values.length / 2)] ?? 0;
 }

@@ -2,16 +2,27 @@ import { DEGREE, level, median, type Box } from './boxes';
 
 const STEP = DEGREE / 2;
 const MAX_GUESS = 20 * DEGREE;
+const SUPPORT_WEIGHT = 0.6;
+
+function nearness(gap: number, reach: number): number {
+  return Math.max(0, 1 - Math.abs(gap) / reach);
+}
 
 /** How many of the values have a neighbour within reach, counting a near one for more. */
 function bunching(values: number[], reach: number): number {
   let count = 0;
   let previous = -Infinity;
   for (const value of new Float64Array(values).sort()) {
-    count += Math.max(0, 1 - (value - previous) / reach);
+    count += nearness(value - previous, reach);
     previous = value;
   }
   return count;
+}
+
+/** How many of the values are within reach of the usual one. */
+function evenness(values: number[], reach: number): number {
+  const usual = median(values);
+  return values.reduce((count, value) => count + nearness(value - usual, reach), 0);
 }
 
 /**
@@ -23,8 +34,8 @@ function neatness(boxes: readonly Box[], reach: number): number {
   const starts = boxes.map(({ x, width }) => x - width / 2);
   const ends = boxes.map(({ x, width }) => x + width / 2);
   const heights = boxes.map(({ height }) => height);
-  const support = bunching(starts, reach) + bunching(ends, reach) + bunching(heights, reach);
-  return bunching(middles, reach) + support / 2;
+  const support = bunching(starts, reach) + bunching(ends, reach) + evenness(heights, reach);
+  return bunching(middles, reach) + support * SUPPORT_WEIGHT;
 }
 
 /** The longest lines would not fit into their frames if they were any steeper. */

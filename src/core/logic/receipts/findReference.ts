@@ -1,7 +1,7 @@
 import { fold } from '../search/fold';
 import { best } from './best';
 import { datesIn } from './date/printedDates';
-import type { Row } from './rows';
+import { headingOf, type Row } from './rows';
 import { wordList } from './wordList';
 
 const ORDER = wordList({
@@ -28,19 +28,21 @@ const TRANSACTION = wordList({
   all: 'ref, reference, referen*, riferimento, trans, transac*, transak*, transazione, check, chk',
 });
 
-/** What may stand between such a word and its code. */
-const FILLER = wordList({
-  all: 'number, num, no, nr, n, id, code, ref, reference, nummer, numero, is, lautet, est, es, e, el, il, le',
+const CODE_NAME = wordList({
+  all: 'number, num, no, n, id, code, ref, reference, *nummer, *nr, número',
 });
+const FILLER = wordList({ all: 'is, lautet, est, le, es, el, è, il' });
 
 // The number of an order is the one that a company asks for first.
 const LABELS = [TRANSACTION, DOCUMENT, ORDER].map(
-  ({ source }) => new RegExp(`${source}(?:[ .:#°(*-]|${FILLER.source})*$`),
+  ({ source }) => new RegExp(`${source}(?:[ .:#°(*-]|${CODE_NAME.source}|${FILLER.source})*$`),
 );
 
-const CODE = /[A-Za-z\d]+(?:(?:[-/_]|(?<=\d)[.,:](?=\d))[A-Za-z\d]+)*/g;
+const WORD = /[A-Za-z\d]+(?:(?:[-/_]|(?<=\d)[.,:](?=\d))[A-Za-z\d]+)*/g;
 const PRICE_OR_TIME = /^[\d.,]+[.,]\d\d$|:/;
-const MIN_LENGTH = 4;
+const BOOKING_CODE = /^[A-Z]{6}$/;
+const LABEL_LENGTH = 50;
+const MIN_LENGTH = 3;
 const MAX_LENGTH = 80;
 
 interface Candidate {
@@ -48,24 +50,32 @@ interface Candidate {
   label: string;
 }
 
-function isCode(word: string): boolean {
-  if (word.length < MIN_LENGTH || word.length > MAX_LENGTH || !/\d/.test(word)) return false;
+function isCode(word: string, before: string): boolean {
+  if (word.length < MIN_LENGTH || word.length > MAX_LENGTH) return false;
+  if (!/\d/.test(word))
+    return BOOKING_CODE.test(word) && before.endsWith(': ') && CODE_NAME.test(fold(before));
   const isDate = datesIn(fold(word)).some(({ start, end }) => end - start === word.length);
   return !isDate && !PRICE_OR_TIME.test(word);
 }
 
-function candidatesIn({ text }: Row, above: Row | undefined): Candidate[] {
-  return [...text.matchAll(CODE)]
-    .filter(([word]) => isCode(word))
-    .map(({ 0: code, index }) => {
-      const standsAlone = text.replace(/^# ?/, '') === code;
-      return { code, label: standsAlone ? (above?.folded ?? '') : fold(text.slice(0, index)) };
-    });
+/** A code that starts a row may be under its label: "Order ID:", or "Invoice no." in a table. */
+function labelAbove(heading: string, isAloneInRow: boolean): string {
+  const label = isAloneInRow ? heading : heading.split(' ', 2).join(' ');
+  return CODE_NAME.test(label) || /[:#]$/.test(label) ? label : '';
+}
+
+function candidatesIn(row: string, heading: string): Candidate[] {
+  return [...row.matchAll(WORD)].flatMap(({ 0: code, index }) => {
+    const before = row.slice(Math.max(0, index - LABEL_LENGTH), index);
+    if (!isCode(code, before)) return [];
+    const startsRow = /^#? ?$/.test(before);
+    return { code, label: startsRow ? labelAbove(heading, row.endsWith(code)) : fold(before) };
+  });
 }
 
 /** The number of the order or, failing that, of the invoice, receipt or transaction. */
 export function findReference(rows: readonly Row[]): string | null {
-  const candidates = rows.flatMap((row, index) => candidatesIn(row, rows[index - 1]));
+  const candidates = rows.flatMap(({ text }, index) => candidatesIn(text, headingOf(rows, index)));
   const rankOf = ({ label }: Candidate): number =>
     LABELS.findLastIndex((pattern) => pattern.test(label)) + 1;
   return best(candidates, rankOf)?.code ?? null;

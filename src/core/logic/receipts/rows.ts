@@ -27,3 +27,9 @@ export function toRows(text: string): Row[] {
     .flatMap((line) => tidy(line).match(ROW_SIZED_PIECE) ?? [])
     .map((piece) => ({ text: piece.trim(), folded: fold(piece).trim() }));
 }
+
+/** The row above, folded, if it can be a label for this one: it has no value of its own. */
+export function headingOf(rows: readonly Row[], index: number): string {
+  const above = rows[index - 1]?.folded ?? '';
+  return /\d/.test(above) ? '' : above;
+}

@@ -1,7 +1,7 @@
 import type { Day } from '@/core/models/fields';
 
 import { best } from '../best';
-import type { Row } from '../rows';
+import { headingOf, type Row } from '../rows';
 import { DATE, LATER_DATE, PURCHASE_DATE } from './dateWords';
 import { datesIn, type DateOrder, type PrintedDate } from './printedDates';
 
@@ -15,13 +15,12 @@ const LABEL_LENGTH = 50;
 
 function labelledDates(rows: readonly Row[]): LabelledDate[] {
   return rows.flatMap(({ folded: row }, rowIndex) => {
-    const above = rows[rowIndex - 1]?.folded ?? '';
+    const heading = headingOf(rows, rowIndex);
     return datesIn(row).map((date, index, dates) => {
       const before = row.slice(dates[index - 1]?.end, date.start);
       // Alone in its row but for a weekday, a date has its label in the row above.
-      const isUnderHeading =
-        /^[a-z]*[,. ]*$/.test(before) && date.end === row.length && !/\d/.test(above);
-      const label = isUnderHeading ? `${above} ${before}` : before;
+      const isUnderHeading = /^[a-z]*[,. ]*$/.test(before) && date.end === row.length;
+      const label = isUnderHeading ? `${heading} ${before}` : before;
       return { ...date, row, label: label.slice(-LABEL_LENGTH) };
     });
   });

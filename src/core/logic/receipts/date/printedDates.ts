@@ -2,6 +2,7 @@ import { isExists } from 'date-fns/isExists';
 
 import type { Day } from '@/core/models/fields';
 
+import { fold } from '../../search/fold';
 import { monthNamed } from './dateWords';
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
@@ -11,6 +12,7 @@ export interface PrintedDate {
   orders: DateOrder[];
   /** The day that it is in each of those that makes one. "03/04/2024" has two. */
   readings: Map<DateOrder, Day>;
+  hasFullYear: boolean;
   start: number;
   end: number;
 }
@@ -35,7 +37,7 @@ const SLASH = / ?\/ ?/;
 const DASH = / ?- ?/;
 // Folding has turned a comma after a digit into a point too.
 const POINT = / ?\. ?/;
-const MARK = / ?[-/.年月] ?/;
+const MARK = new RegExp(` ?(?:[-/.]|${fold('年|月|년|월')}) ?`);
 const GAP = /(?: del? | of |[ .,'/-]{0,3})/;
 
 function layout(parts: RegExp[], ...orders: DateOrder[]): Layout {
@@ -46,12 +48,14 @@ const LAYOUTS = [
   layout([START, FULL_YEAR, MARK, NUMBER, MARK, NUMBER], 'yearFirst'),
   layout([START, NUMBER, SLASH, NUMBER, SLASH, YEAR], 'dayFirst', 'monthFirst', 'yearFirst'),
   layout([START, NUMBER, DASH, NUMBER, DASH, YEAR], 'dayFirst', 'monthFirst', 'yearFirst'),
+  layout([NUMBER, /\//, NUMBER, /[-/.]/, FULL_YEAR], 'dayFirst', 'monthFirst'),
   layout([START, NUMBER, POINT, NUMBER, POINT, YEAR], 'dayFirst', 'yearFirst'),
   layout([START, NUMBER, POINT, PAST_TWELVE, POINT, FULL_YEAR], 'monthFirst'),
   layout([START, DAY, GAP, MONTH, GAP, YEAR], 'dayFirst'),
   layout([MONTH, GAP, DAY, /(?!\d\d?\b)/, GAP, YEAR], 'monthFirst'),
   layout([START, FULL_YEAR, MARK, MONTH, MARK, NUMBER], 'yearFirst'),
-  // Without marks, only its label tells a date from any other number.
+  // Without marks, only a time or a label tells a date from other numbers.
+  layout([START, /(\d\d) (\d\d) /, YEAR, /(?= \d\d:\d\d)/], 'dayFirst'),
   layout([/(?<=\bdat\D{1,12})/, FULL_YEAR, / ?(\d\d) ?(\d\d)/], 'yearFirst'),
   layout([/(?<=\bdat\D{1,12})(\d\d) ?(\d\d) ?/, FULL_YEAR], 'dayFirst', 'monthFirst'),
 ];
@@ -76,7 +80,19 @@ function toPrintedDate(match: RegExpExecArray, orders: DateOrder[]): PrintedDate
     const day = readIn(order, match);
     if (day) readings.set(order, day);
   }
-  return { orders, readings, start: match.index, end: match.index + match[0].length };
+  const hasFullYear = FULL_YEAR.test(match[0]);
+  return { orders, readings, hasFullYear, start: match.index, end: match.index + match[0].length };
+}
+
+/** The first of two wins, unless only the second has a full year: "Table 4 May 12, 2024". */
+function withoutOverlaps(dates: readonly PrintedDate[]): PrintedDate[] {
+  const kept: PrintedDate[] = [];
+  for (const date of dates) {
+    const previous = kept.at(-1);
+    if (!previous || previous.end <= date.start) kept.push(date);
+    else if (date.hasFullYear && !previous.hasFullYear) kept.splice(-1, 1, date);
+  }
+  return kept;
 }
 
 /** The dates in a folded row, from left to right. */
@@ -86,7 +102,6 @@ export function datesIn(row: string): PrintedDate[] {
     [...row.matchAll(pattern)].map((match) => toPrintedDate(match, orders)),
   )
     .filter(({ readings }) => readings.size > 0)
-    .sort((a, b) => a.end - b.end);
-  // In "Table 4 May 12, 2024", the date is not "4 May 12" but the one that overlaps it and goes on.
-  return dates.filter(({ end }, index) => end <= (dates[index + 1]?.start ?? end));
+    .sort((a, b) => a.start - b.start);
+  return withoutOverlaps(dates);
 }

@@ -17,7 +17,7 @@ function nameInSmallPrint(rows: readonly Row[]): string | undefined {
   return rows
     .filter(({ folded }) => LEGAL_FORM.test(folded))
     .map(({ text }) => bareName(text.replace(COPYRIGHT, '')))
-    .find((name) => name.includes(' ') && isLegalName(name) && mayBeName(name));
+    .find((name) => isLegalName(name) && mayBeName(name));
 }
 
 function nameOfWebsite(rows: readonly Row[]): string | undefined {

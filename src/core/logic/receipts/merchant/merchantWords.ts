@@ -22,9 +22,11 @@ export const TRADE = wordList({
   nl: 'bakkerij, eetcafé',
 });
 
-/** Starts a letter, whose first rows name the customer and the goods. */
-export const GREETING = wordList({
-  all: `hi, hello, dear, hallo, guten tag, sehr geehrte*, liebe, lieber, bonjour, cher, chère, hola,
+/** After one of these, the names are the customer's and those of the goods. */
+export const END_OF_HEAD = wordList({
+  addresses: 'bill to, billed to, ship to, sold to, deliver to, invoice to',
+  goods: 'order date, order summary, order details, qty, description',
+  greetings: `hi, hello, dear, hallo, guten tag, sehr geehrte*, liebe, lieber, bonjour, cher, chère, hola,
     estimad*, ciao, gentile, buongiorno, beste, hoi, geachte, olá, hej`,
 });
 

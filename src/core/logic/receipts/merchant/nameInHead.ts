@@ -1,6 +1,6 @@
 import { fold } from '../../search/fold';
 import type { Row } from '../rows';
-import { GREETING, LEGAL_FORM, TRADE } from './merchantWords';
+import { END_OF_HEAD, LEGAL_FORM, TRADE } from './merchantWords';
 import { bareName, introducedName, isAddress, isLegalName, mayBeName } from './names';
 
 const HEAD_ROWS = 10;
@@ -33,10 +33,10 @@ function upTo<Item>(items: readonly Item[], isEnd: (item: Item) => boolean): rea
   return end < 0 ? items : items.slice(0, end);
 }
 
-function startsBody({ text, folded }: Row): boolean {
-  const greets = folded.search(GREETING) === 0 && text !== text.toUpperCase();
+function startsBody({ folded }: Row): boolean {
+  const leavesSeller = folded.replace(/^\W+/, '').search(END_OF_HEAD) === 0;
   const isItem = /[a-z]{3}.*[^\d.]\d+\.\d\d$/.test(folded);
-  return greets || isItem;
+  return leavesSeller || isItem;
 }
 
 /** The first name at the top, unless the company's legal name follows before its address. */

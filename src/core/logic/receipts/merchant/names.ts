@@ -5,9 +5,9 @@ const ORNAMENTS = /^[^\p{L}\d(]+|(?<=[\p{L}\p{M}\d).'“”"])[^\p{L}\p{M}\d).'�
 // A company's registration, or a branch: "(519537-X)", "#0121".
 const TRAILING_NUMBER = / ?(\([A-Za-z .:]*\d{4}.*|# ?\d.*| [A-Z]{0,2}\d{6,}-?[A-Z]?)$/;
 // A letterhead goes on with the address: "Acme - Uferweg 40".
-const TRAILING_ADDRESS = / [-–|·•] .*[\d,].*$/;
+const TRAILING_ADDRESS = /( [-–|·•] .*[\d,]|, .*\d+,? \p{L}).*$/u;
 
-const ENDS_IN_LEGAL_FORM = new RegExp(`${LEGAL_FORM.source}[.,]*$`);
+const ENDS_IN_LEGAL_FORM = new RegExp(`.${LEGAL_FORM.source}[.,]*$`);
 const ENDS_BEFORE_NAME = new RegExp(`${BEFORE_NAME.source}$|${SELLER.source} ?:$`);
 const MAX_NAME_WORDS = 12;
 
@@ -50,6 +50,11 @@ function isWording(name: string): boolean {
   return isMostlyLetters && (hasWord || isInitials) && !/(\p{L})\1{3}/u.test(name);
 }
 
+function isSentence(name: string): boolean {
+  const smallWords = name.match(/(^| )\p{Ll}/gu)?.length ?? 0;
+  return smallWords > (name.endsWith('.') && !isLegalName(name) ? 1 : 3);
+}
+
 export function isAddress(folded: string): boolean {
   const hasPostcode = /[a-z]{2}/.test(folded) && /\b\d{4,6}\b/.test(folded);
   return hasPostcode || (/\d/.test(folded) && STREET.test(folded));
@@ -58,5 +63,6 @@ export function isAddress(folded: string): boolean {
 export function mayBeName(name: string): boolean {
   const folded = fold(name);
   const isDetail = /:|\d\. ?\d\d|\d{4}|\bww|http|@.+\./.test(folded);
-  return isWording(name) && !isDetail && !isAddress(folded) && !PAPERWORK.test(folded);
+  if (isDetail || isSentence(name)) return false;
+  return isWording(name) && !isAddress(folded) && !PAPERWORK.test(folded);
 }

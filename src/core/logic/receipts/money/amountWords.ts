@@ -5,7 +5,7 @@ export const FINAL_TOTAL = wordList({
     payable, to pay, to be paid, rounded total, total rounded, after round*, after adj*,
     total charged, amount charged`,
   de: 'zu zahlen*, zahlbetrag, endbetrag, endsumme, gesamtsumme, gesamtbetrag, rechnungsbetrag',
-  fr: 'total ttc, montant ttc, à payer, à régler, montant total, total de la commande',
+  fr: 'total ttc, montant ttc, à payer, à régler, montant dû, montant total, total de la commande',
   es: 'a pagar, importe total, total del pedido, total factura',
   it: 'totale complessivo, da pagare, totale ordine, totale documento, totale fattura',
   nl: 'te betalen, totaalbedrag, eindtotaal, factuurbedrag',
@@ -56,7 +56,7 @@ export const INCLUDING = wordList({
 
 /** Makes "Total includes VAT of" a tax again. */
 export const SHARE_OF = wordList({
-  en: 'includes*, included in, total included, of which',
+  en: 'total includes*, included in, total included, of which',
   de: 'davon, enth*',
   fr: 'dont',
   it: 'di cui',
@@ -106,14 +106,19 @@ export const ADJUSTMENT = wordList({
   other: 'desconto*, rabat, sleva, 値引, 割引',
 });
 
+/** A subscription's next payment is only a price so far. */
+export const UPCOMING = wordList({
+  all: 'next, renews, will be, nächste*, prochain*, próxim*, prossim*, volgende',
+});
+
 /** Figures that stand under the word "total" or beside it, and are not what was paid. */
 export const ASIDE = wordList({
   en: `sav*, total sav*, qty, quantity, count, number of, no of, points, suggest*, taxable, remaining,
-    previous, next, new balance, card balance`,
-  de: 'gespart, ersparnis, sparen, anzahl, punkte, guthaben, nächste*',
-  fr: 'économi*, nombre, fidélité, prochain*',
-  es: 'ahorr*, puntos, comensal*, próxim*',
-  it: 'risparmi*, punti, pezzi, prossim*',
-  nl: 'voordeel, bespaard, aantal, punten, volgende',
+    previous, new balance, card balance`,
+  de: 'gespart, ersparnis, sparen, anzahl, punkte, guthaben',
+  fr: 'économi*, nombre, fidélité',
+  es: 'ahorr*, puntos, comensal*',
+  it: 'risparmi*, punti, pezzi',
+  nl: 'voordeel, bespaard, aantal, punten',
   other: 'antal, 点数, ポイント, 対象',
 });

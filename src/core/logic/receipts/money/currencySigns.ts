@@ -8,6 +8,7 @@ const CURRENCIES_BY_SIGN = new Map(
   Object.entries({
     $: DOLLARS_AND_PESOS,
     us$: 'USD',
+    usd: 'USD',
     c$: 'CAD',
     ca$: 'CAD',
     cad$: 'CAD',
@@ -26,6 +27,7 @@ const CURRENCIES_BY_SIGN = new Map(
     euro: 'EUR',
     euros: 'EUR',
     '£': 'GBP EGP GIP',
+    gbp: 'GBP',
     '¥': 'JPY CNY',
     円: 'JPY',
     元: 'CNY TWD HKD',

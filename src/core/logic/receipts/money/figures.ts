@@ -17,7 +17,7 @@ const NOT_INSIDE_A_NUMBER = /(?<!\d|\d[.,:/])/;
 const WHOLE = /([1-9]\d{0,2}(?:,\d\d){0,2}(?:[ .,'’]\d{3}){1,3}|\d{1,9}|(?<![A-Za-z.])(?=\.\d))/;
 // A recogniser often sees a space beside the decimal mark. "12,-" and "12:-" have no cents.
 const FRACTION = /((?: ?[.,]|[.,] )\d\d|[.,]\d{1,3}|[.,:][-–]+|)/;
-const NOT_A_DATE_OR_RATE = /(?!\d|[.,:/]\d| ?%)/;
+const NOT_A_DATE_OR_RATE = /(?!\d|[.,:/]\d|\. 20\d\d| ?%)/;
 const FIGURE = new RegExp(
   [NOT_INSIDE_A_NUMBER, WHOLE, FRACTION, NOT_A_DATE_OR_RATE].map(({ source }) => source).join(''),
   'g',
@@ -47,7 +47,7 @@ export function decimalsOf(currency: string | null): number {
 }
 
 /** The figure in minor units, or null if it has more decimals than the currency. */
-export function toMinor({ whole, fraction }: Figure, currency: string | null): number | null {
+export function toMinor({ whole, fraction, sign }: Figure, currency: string | null): number | null {
   const digits = decimalsOf(currency);
   const endsInThousandths = digits === 3 && fraction === '' && /[.,]\d{3}$/.test(whole);
   if (endsInThousandths) return Number(whole.replace(/\D/g, ''));
@@ -56,7 +56,8 @@ export function toMinor({ whole, fraction }: Figure, currency: string | null): n
   if (decimals.length > digits) return null;
 
   // In dollars, "2 150.00" is a quantity and a price.
-  const mayFollowQuantity = fraction.includes('.') && !GROUPED_BY_SPACES.includes(currency ?? '');
-  const units = mayFollowQuantity ? whole.replace(/^.* /, '') : whole;
+  const spacesGroup =
+    sign !== null || /[,:]/.test(fraction) || GROUPED_BY_SPACES.includes(currency ?? '');
+  const units = spacesGroup ? whole : whole.replace(/^.* /, '');
   return Number(units.replace(/\D/g, '') + decimals.padEnd(digits, '0'));
 }

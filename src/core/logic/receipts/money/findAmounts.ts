@@ -13,11 +13,17 @@ function hasWords(label: string, { sign }: Figure): boolean {
   return /\p{L}{3}|\p{Lo}/u.test(label.replace(sign ?? '', ''));
 }
 
-/** A bare number counts only at the end of a row that has nothing better: "Total 4800". */
+/** French shops write "12€50", and a recogniser reads "12,5O" with a letter. */
+function withPlainCents(row: string): string {
+  return row
+    .replace(/(\d)€(\d\d)(?![.,]?\d)/g, '$1,$2 €')
+    .replace(/\d[.,][\do]{2}\b/gi, (price) => price.replace(/o/gi, '0'));
+}
+
+/** A bare number counts only if it ends a row that has no other: "Total 4800". */
 function pricesIn(row: string): Figure[] {
   const figures = figuresIn(row);
-  const prices = figures.filter(looksLikeMoney);
-  return prices.length > 0 ? prices : figures.filter(({ end }) => end === row.length);
+  return figures[0]?.end === row.length ? figures : figures.filter(looksLikeMoney);
 }
 
 /** A price that is alone in its row may have its label after it, or in the row above. */
@@ -39,7 +45,9 @@ function roleAmongPrices(row: string, price: Figure, prices: Figure[]): Role {
 
 /** Every amount from top to bottom, with what its label says that it is. */
 export function findAmounts(rows: readonly Row[]): Amount[] {
-  const pricedRows = rows.map(({ text }) => ({ text, prices: pricesIn(text) }));
+  const pricedRows = rows
+    .map((row) => withPlainCents(row.text))
+    .map((text) => ({ text, prices: pricesIn(text) }));
   return pricedRows.flatMap(({ text, prices }, index) => {
     const above = pricedRows[index - 1];
     const heading = above?.prices.length === 0 ? above.text : '';

@@ -1,6 +1,6 @@
 import { best } from '../best';
 import { countryOf, currenciesOf } from './currencySigns';
-import { hasCents } from './figures';
+import { decimalsOf, hasCents } from './figures';
 import type { Amount } from './findAmounts';
 import { isTotal } from './roleOf';
 
@@ -9,6 +9,14 @@ function votesOf({ figure, role }: Amount): number {
   if (isTotal(role)) return 5;
   if (role !== 'item') return 2;
   return hasCents(figure) && /\p{Sc}|^eur/iu.test(figure.sign ?? '') ? 1 : 0;
+}
+
+/** "¥35.50" is in yuan, as yen have no cents. */
+function meaningsOf(sign: string, amounts: readonly Amount[]): string[] {
+  const meanings = currenciesOf(sign);
+  const withCents = meanings.filter((code) => decimalsOf(code) > 0);
+  const printsCents = amounts.some(({ figure }) => figure.sign === sign && hasCents(figure));
+  return printsCents && withCents.length > 0 ? withCents : meanings;
 }
 
 /** The currency that is printed. The shop's country or else the phone settles a shared sign. */
@@ -22,7 +30,10 @@ export function findCurrency(
     const { sign } = amount.figure;
     if (sign) votes.set(sign, (votes.get(sign) ?? 0) + votesOf(amount));
   }
-  const meanings = currenciesOf(best(votes.keys(), (sign) => votes.get(sign) ?? 0) ?? '');
+  const winner = best(votes.keys(), (sign) => votes.get(sign) ?? 0);
+  if (!winner) return null;
+
+  const meanings = meaningsOf(winner, amounts);
   return (
     meanings.find((code) => votes.has(code)) ??
     meanings.find((code) => countryOf(code) === shopCountry) ??

@@ -25,6 +25,7 @@ export function roleOf(printedLabel: string): Role {
   const total = saysFinal ? 'finalTotal' : 'total';
 
   if (words.ASIDE.test(label)) return 'aside';
+  if (words.UPCOMING.test(label)) return 'item';
   if (words.CHANGE.test(label)) return 'change';
   if (words.SUBTOTAL.test(label)) return 'subtotal';
   if (words.SHARE_OF.test(label)) return 'tax';

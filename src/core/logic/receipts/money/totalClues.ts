@@ -39,7 +39,7 @@ function carriedTo(sums: readonly Sum[], index: number): Sum | null {
   for (const sum of later) {
     if (sum.minor !== first.minor && reachable.includes(sum.minor)) return sum;
     if (!STEPS.includes(sum.role)) return null;
-    // Minus signs are often lost, and a tax may already be included, so a step may go either way.
+    // A tax may already be included, and a discount's minus sign is often lost.
     const moves = sum.role === 'adjustment' ? [0, sum.minor, -sum.minor] : [0, sum.minor];
     reachable = reachable.flatMap((minor) => moves.map((move) => minor + move));
   }
@@ -54,11 +54,32 @@ function carriedToLaterTotal(sums: readonly Sum[]): number[] {
   return valuesOf(sums.filter((_, index) => carriedTo(sums, index)));
 }
 
+function lastColumn(sums: readonly Sum[]): Sum[] {
+  return sums.filter(({ isLastInRow, minor }) => isLastInRow && minor > 0);
+}
+
+/** "8.40, 10.00, 1.60" reads the same in a language that has no word list. */
+function followedByCashAndChange(sums: readonly Sum[]): number[] {
+  const column = valuesOf(lastColumn(sums));
+  return column.filter((minor, index) => {
+    const [cash = 0, change = 0] = column.slice(index + 1, index + 3);
+    return change > 0 && cash % 100 === 0 && cash - change === minor;
+  });
+}
+
+/** Subtotal, tax and total still add up when a curled receipt has shifted their labels. */
+function sumOfTwoAbove(sums: readonly Sum[]): number[] {
+  const column = valuesOf(lastColumn(sums));
+  return column.slice(2).filter((minor, index) => {
+    const [subtotal = 0, tax = 0] = column.slice(index, index + 2);
+    return subtotal + tax === minor;
+  });
+}
+
 function sumOfItemsAbove(sums: readonly Sum[]): number[] {
-  const column = sums.filter(({ isLastInRow }) => isLastInRow);
   let itemsSoFar = 0;
-  for (const [index, { role, minor }] of column.entries()) {
-    if (index > 1 && minor > 0 && minor === itemsSoFar) return [minor];
+  for (const [index, { role, minor }] of lastColumn(sums).entries()) {
+    if (index > 1 && minor === itemsSoFar) return [minor];
     if (role === 'item') itemsSoFar += minor;
   }
   return [];
@@ -86,6 +107,8 @@ export const TOTAL_CLUES: [points: number, clue: Clue][] = [
   [1, labelled('subtotal', 'cash')],
   [4, tenderedLessChange],
   [3, reachedFromEarlierTotal],
+  [2, followedByCashAndChange],
+  [2, sumOfTwoAbove],
   [2, largest],
   [1, sumOfItemsAbove],
   [1, printedTwice],

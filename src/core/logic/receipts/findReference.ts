@@ -33,14 +33,13 @@ const CODE_NAME = wordList({
 });
 const FILLER = wordList({ all: 'is, lautet, est, le, es, el, è, il' });
 
-// The number of an order is the one that a company asks for first.
+// From the least to the most useful: a company asks for the order's number first.
 const LABELS = [TRANSACTION, DOCUMENT, ORDER].map(
   ({ source }) => new RegExp(`${source}(?:[ .:#°(*-]|${CODE_NAME.source}|${FILLER.source})*$`),
 );
 
 const WORD = /[A-Za-z\d]+(?:(?:[-/_]|(?<=\d)[.,:](?=\d))[A-Za-z\d]+)*/g;
 const PRICE_OR_TIME = /^[\d.,]+[.,]\d\d$|:/;
-const BOOKING_CODE = /^[A-Z]{6}$/;
 const LABEL_LENGTH = 50;
 const MIN_LENGTH = 3;
 const MAX_LENGTH = 80;
@@ -50,10 +49,14 @@ interface Candidate {
   label: string;
 }
 
+/** An airline's code may be six letters, which only "reference:" tells from a word. */
+function isBookingCode(word: string, before: string): boolean {
+  return /^[A-Z]{6}$/.test(word) && before.endsWith(': ') && CODE_NAME.test(fold(before));
+}
+
 function isCode(word: string, before: string): boolean {
   if (word.length < MIN_LENGTH || word.length > MAX_LENGTH) return false;
-  if (!/\d/.test(word))
-    return BOOKING_CODE.test(word) && before.endsWith(': ') && CODE_NAME.test(fold(before));
+  if (!/\d/.test(word)) return isBookingCode(word, before);
   const isDate = datesIn(fold(word)).some(({ start, end }) => end - start === word.length);
   return !isDate && !PRICE_OR_TIME.test(word);
 }

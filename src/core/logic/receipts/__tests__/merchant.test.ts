@@ -13,16 +13,16 @@ describe('the merchant of a till receipt', () => {
     },
   );
 
-  it.each([
-    '*** Fern Cycles ***',
-    'Fern Cycles #0121',
-    'Fern Cycles (482113-K)',
-    'Fern Cycles - 12 Mill Road - Leeds',
-    'Fern Cycles, 12 Mill Road, Leeds',
-    'Welcome to Fern Cycles!',
-  ])('is only the name in "%s"', (row) => {
-    expect(merchantOf(row)).toBe('Fern Cycles');
+  it.each(['*** ', 'Welcome to ', 'Sold by: '])('leaves out "%s" before the name', (start) => {
+    expect(merchantOf(`${start}Fern Cycles`)).toBe('Fern Cycles');
   });
+
+  it.each([' ***', ' #0121', ' (482113-K)', ' - 12 Mill Road - Leeds', ', 12 Mill Road, Leeds'])(
+    'leaves out "%s" after the name',
+    (end) => {
+      expect(merchantOf(`Fern Cycles${end}`)).toBe('Fern Cycles');
+    },
+  );
 
   it('is the legal name where that follows a slogan', () => {
     expect(merchantOf('Einfach gut\nRadhaus Lindner GmbH\nUferweg 4')).toBe('Radhaus Lindner GmbH');

@@ -1,14 +1,15 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { caseSchema } from '@/core/models/Case';
 
 import { currencyDigits } from '../../money/currencies';
+import { joinFacts } from '../../text/wording';
 import { readReceipt } from '../readReceipt';
 import { AMERICAN, BRITISH, GERMAN, JAPANESE, WITHOUT_REGION } from './phones';
 
 function detailsOf(text: string) {
   const { merchant, total, currency, date, reference } = readReceipt(text, BRITISH);
-  return [merchant, total, currency, date, reference];
+  return joinFacts(merchant, total, currency, date, reference);
 }
 
 describe('a whole document', () => {
@@ -29,13 +30,7 @@ describe('a whole document', () => {
       Order Total: $49.77
       Free delivery on orders over $100.00`;
 
-    expect(detailsOf(text)).toEqual([
-      'Lumora.com',
-      '49.77',
-      'USD',
-      '2026-05-04',
-      '112-7730418-5529036',
-    ]);
+    expect(detailsOf(text)).toBe('Lumora.com · 49.77 · USD · 2026-05-04 · 112-7730418-5529036');
   });
 
   it('reads a subscription’s receipt', () => {
@@ -44,7 +39,7 @@ describe('a whole document', () => {
       We charged £10.99 to your Visa ending in 4242 on 4 May 2026.
       Your plan renews on 4 June 2026, when you will be charged £12.99.`;
 
-    expect(detailsOf(text)).toEqual(['Tunewell', '10.99', 'GBP', '2026-05-04', '2291-4407']);
+    expect(detailsOf(text)).toBe('Tunewell · 10.99 · GBP · 2026-05-04 · 2291-4407');
   });
 
   it('reads an invoice whose labels stand above their values', () => {
@@ -58,13 +53,7 @@ describe('a whole document', () => {
       Amount paid 42.00
       Amount due 0.00`;
 
-    expect(detailsOf(text)).toEqual([
-      'Harbour Broadband Ltd',
-      '42.00',
-      'GBP',
-      '2026-05-04',
-      'HB-20931',
-    ]);
+    expect(detailsOf(text)).toBe('Harbour Broadband Ltd · 42.00 · GBP · 2026-05-04 · HB-20931');
   });
 
   it('reads a German order e-mail', () => {
@@ -78,13 +67,7 @@ describe('a whole document', () => {
       Gesamtsumme inkl. 19 % MwSt. 1.248,90 €
       Enthaltene MwSt. 199,40 €`;
 
-    expect(detailsOf(text)).toEqual([
-      'Möbelwerk Nord',
-      '1248.90',
-      'EUR',
-      '2026-05-04',
-      '4471-8820',
-    ]);
+    expect(detailsOf(text)).toBe('Möbelwerk Nord · 1248.90 · EUR · 2026-05-04 · 4471-8820');
   });
 
   it('reads a French order e-mail', () => {
@@ -96,7 +79,7 @@ describe('a whole document', () => {
       Total TTC 88,90 € dont TVA 14,82 €
       Maison Clairon SAS au capital de 50 000 €`;
 
-    expect(detailsOf(text)).toEqual(['Maison Clairon', '88.90', 'EUR', '2026-08-01', 'FR88213']);
+    expect(detailsOf(text)).toBe('Maison Clairon · 88.90 · EUR · 2026-08-01 · FR88213');
   });
 
   it('reads a Spanish order e-mail', () => {
@@ -107,7 +90,7 @@ describe('a whole document', () => {
       Gastos de envío 3,95 €
       Total (IVA incluido) 63,90 €`;
 
-    expect(detailsOf(text)).toEqual(['Casa Almendro', '63.90', 'EUR', '2026-05-04', 'ES-550912']);
+    expect(detailsOf(text)).toBe('Casa Almendro · 63.90 · EUR · 2026-05-04 · ES-550912');
   });
 
   it('reads an Italian till receipt', () => {
@@ -121,13 +104,9 @@ describe('a whole document', () => {
       04-05-2026 17:42
       DOCUMENTO N. 0412-0087`;
 
-    expect(detailsOf(text)).toEqual([
-      'FERRAMENTA BELLINI S.R.L.',
-      '79.00',
-      'EUR',
-      '2026-05-04',
-      '0412-0087',
-    ]);
+    expect(detailsOf(text)).toBe(
+      'FERRAMENTA BELLINI S.R.L. · 79.00 · EUR · 2026-05-04 · 0412-0087',
+    );
   });
 
   it('reads a Dutch subscription e-mail', () => {
@@ -138,7 +117,7 @@ describe('a whole document', () => {
       Het bedrag van € 29,95 is van je rekening afgeschreven.
       Volgende incasso: 4 juni 2026`;
 
-    expect(detailsOf(text)).toEqual(['Sportclub Veer', '29.95', 'EUR', '2026-05-04', '2026-00318']);
+    expect(detailsOf(text)).toBe('Sportclub Veer · 29.95 · EUR · 2026-05-04 · 2026-00318');
   });
 
   it('reads a Japanese till receipt', () => {
@@ -151,11 +130,11 @@ describe('a whole document', () => {
       お預り ¥5,000
       お釣り ¥200`;
 
-    expect(detailsOf(text)).toEqual(['みどり書店', '4800', 'JPY', '2026-05-04', null]);
+    expect(detailsOf(text)).toBe('みどり書店 · 4800 · JPY · 2026-05-04');
   });
 
   it('finds nothing in an empty text', () => {
-    expect(detailsOf('')).toEqual([null, null, null, null, null]);
+    expect(Object.values(readReceipt('', BRITISH))).toEqual([null, null, null, null, null]);
   });
 });
 

@@ -26,12 +26,11 @@ describe('the reference of a purchase', () => {
     expect(referenceOf('Booking reference: QXKTRM')).toBe('QXKTRM');
   });
 
-  it('is the order’s before the invoice’s', () => {
-    expect(referenceOf('Invoice no. 70012\nOrder no. 44718')).toBe('44718');
-  });
-
-  it('is the receipt’s before the card transaction’s', () => {
-    expect(referenceOf('Trans 70012\nReceipt 44718')).toBe('44718');
+  it.each([
+    ['Order', 'Invoice'],
+    ['Receipt', 'Transaction'],
+  ])('prefers "%s no." to "%s no."', (better, worse) => {
+    expect(referenceOf(`${worse} no. 70012\n${better} no. 44718`)).toBe('44718');
   });
 
   it.each([

@@ -2,6 +2,7 @@ import type { Case } from '@/core/models/Case';
 import type { Day } from '@/core/models/fields';
 import type { MoneyEntry } from '@/core/models/MoneyEntry';
 
+import { paymentDate } from '../cases/caseDates';
 import { balanceOf, type Balance } from '../money/balance';
 
 export const LINE_LABELS = {
@@ -33,7 +34,7 @@ export function statementOf(claim: Case, entries: readonly MoneyEntry[]): Statem
     amountMinor,
   }));
   if (claim.amountMinor !== null) {
-    lines.unshift({ kind: 'original', date: claim.paidOn, amountMinor: claim.amountMinor });
+    lines.unshift({ kind: 'original', date: paymentDate(claim), amountMinor: claim.amountMinor });
   }
   return { ...balance, currency: claim.currency, lines };
 }

@@ -1,11 +1,11 @@
 import type { PickedFile } from '@/core/interfaces/Capture';
 import type { AppPath } from '@/core/interfaces/FileStore';
+import { evidenceTypeOf } from '@/core/logic/evidence/fileType';
 import { inScratch } from '@/core/logic/paths';
 import { refuse, type Refusal } from '@/core/logic/refusal';
 import { MEGABYTE } from '@/core/logic/text/wording';
 import type { Case } from '@/core/models/Case';
 import type { Report } from '@/core/models/Report';
-import { filetypemime } from 'magic-bytes.js';
 
 import { discardFiles } from '../files/discardFiles';
 import type { Services } from '../Services';
@@ -26,7 +26,7 @@ function isTooLarge(sizeBytes: number): boolean {
 async function checkCopy({ device, storage }: Services, copy: AppPath): Promise<ReportCheck> {
   if (isTooLarge(await device.files.size(copy))) return TOO_LARGE;
   const bytes = await device.files.readBytes(copy);
-  if (!filetypemime(bytes).includes('application/pdf')) {
+  if (evidenceTypeOf(bytes) !== 'application/pdf') {
     return refuse('That file is not a PDF. Choose the report that you want to check.');
   }
 

@@ -21,14 +21,18 @@ export function describeForm(exhibit: PreparedExhibit): string {
   return whyNotShown(exhibit) ? `${label}, not shown` : label;
 }
 
-function underHeading(exhibit: PreparedExhibit, style: string, content: Content): Html {
+function underHeading(
+  exhibit: PreparedExhibit,
+  style: 'written' | 'pictured',
+  content: Content,
+): Html {
   const { number, title, date, fileName, sha256 } = exhibit;
   const facts = joinFacts(
     describeForm(exhibit),
     formatLongDay(date),
     fileName === title ? null : fileName,
   );
-  return html`<section class="exhibit ${style}">
+  return html`<section class="${style}">
     <header>
       <h2>Exhibit ${number}: <bdi>${title}</bdi></h2>
       <p class="muted">${facts}</p>
@@ -53,7 +57,7 @@ export function imageExhibitHtml(exhibit: PreparedExhibit, picture: Picture, pap
   return underHeading(exhibit, 'pictured', imageHtml(exhibit, picture, paper));
 }
 
-/** The heading alone, cut to the room that is kept for it above the first page of a PDF. */
+/** The heading alone. The first page of the PDF is drawn under it after printing. */
 export function pdfHeadingHtml(exhibit: PreparedExhibit): Html {
-  return underHeading(exhibit, 'above-pages', null);
+  return underHeading(exhibit, 'pictured', null);
 }

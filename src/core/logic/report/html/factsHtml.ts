@@ -1,3 +1,4 @@
+import { INCIDENT_DATE_LABELS } from '@/core/logic/cases/caseDates';
 import { formatLongDay } from '@/core/logic/dates/formatDate';
 import { CASE_TYPE_LABELS, PAYMENT_METHOD_LABELS } from '@/core/models/Case';
 
@@ -24,7 +25,7 @@ export function factsHtml({ sender, case: claim }: ReportContents): Html {
   const left = [
     fact('From', from),
     fact('Type', CASE_TYPE_LABELS[claim.type]),
-    fact('Incident', claim.incidentDate && formatLongDay(claim.incidentDate)),
+    fact(INCIDENT_DATE_LABELS[claim.type], claim.incidentDate && formatLongDay(claim.incidentDate)),
   ];
   const right = [
     fact('Company', claim.company),

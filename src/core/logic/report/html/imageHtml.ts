@@ -8,6 +8,7 @@ import { layOutImage, type ImageLayout } from './imageLayout';
 const STRIPS_A_PAGE = 2;
 const GUTTER = 14;
 const MIN_TEXT_WIDTH = 180;
+const SCALE_ABOVE_TEXT = 0.9;
 
 export interface Picture {
   base64: string;
@@ -22,6 +23,12 @@ export function ocrHtml({ ocr }: Exhibit): Html | null {
   return html`<div class="ocr">
     <h3>Text read from the image, ${source}</h3>
     ${rows.map((row) => html`<span>${row}</span> `)}
+  </div>`;
+}
+
+function wholeHtml(uri: string, width: number): Html {
+  return html`<div class="pictures">
+    <figure><img src="${uri}" style="width: ${width}pt" /></figure>
   </div>`;
 }
 
@@ -46,14 +53,14 @@ export function imageHtml(exhibit: Exhibit, { base64, size }: Picture, paper: Si
   const layout = layOutImage(size, paper);
   const text = ocrHtml(exhibit);
   if (layout.strips > 1) return html`${stripsHtml(exhibit.number, uri, layout)}${text}`;
+  if (!text) return wholeHtml(uri, layout.width);
 
-  const image = html`<div class="pictures">
-    <figure><img src="${uri}" style="width: ${layout.width}pt" /></figure>
-  </div>`;
   const indent = layout.width + GUTTER;
-  if (insideMargins(paper).width - indent < MIN_TEXT_WIDTH) return html`${image}${text}`;
+  if (insideMargins(paper).width - indent < MIN_TEXT_WIDTH) {
+    return html`${wholeHtml(uri, layout.width * SCALE_ABOVE_TEXT)}${text}`;
+  }
   return html`<div class="beside">
-    ${image}
+    ${wholeHtml(uri, layout.width)}
     <div style="margin-left: ${indent}pt">${text}</div>
   </div>`;
 }

@@ -1,7 +1,7 @@
 import { html } from './html';
 
-// Black on white with no fills, to survive a fax. Layout is by blocks, floats and tables, which the
-// WebViews of both systems break across pages reliably.
+// Black on white with no fills, to read well in greyscale. Page breaks are set on plain blocks only,
+// because iOS may ignore them elsewhere.
 export const STYLES = html`<style>
   * {
     box-sizing: border-box;
@@ -61,8 +61,7 @@ export const STYLES = html`<style>
   body > :first-child {
     margin-top: 0;
   }
-  .summary + section,
-  section + .pictured {
+  * + .pictured {
     margin-top: 0;
     page-break-before: always;
   }
@@ -93,7 +92,7 @@ export const STYLES = html`<style>
   }
   th,
   td {
-    padding: 4pt 10pt 4pt 0;
+    padding: 3pt 10pt 3pt 0;
     vertical-align: top;
   }
   th:last-child,
@@ -120,11 +119,7 @@ export const STYLES = html`<style>
     gap: 16pt;
   }
   .facts th {
-    width: 62pt;
-  }
-  .facts th,
-  .facts td {
-    padding-bottom: 2pt;
+    width: 80pt;
   }
   .outstanding {
     align-items: center;
@@ -146,7 +141,7 @@ export const STYLES = html`<style>
     text-align: right;
   }
   .promises th:nth-child(2) {
-    width: 104pt;
+    width: 116pt;
   }
   .promises th:nth-child(3) {
     width: auto;
@@ -162,23 +157,30 @@ export const STYLES = html`<style>
     width: 112pt;
   }
 
-  .exhibit header {
+  header {
     page-break-after: avoid;
     page-break-inside: avoid;
   }
-  .above-pages h2,
-  .above-pages p {
+  /* The index has the title in full. Here it must leave room for the picture below. */
+  .pictured h2,
+  .pictured header p {
     -webkit-box-orient: vertical;
     -webkit-line-clamp: 1;
     display: -webkit-box;
     overflow: hidden;
   }
-  .above-pages h2 {
+  .pictured h2 {
     -webkit-line-clamp: 2;
   }
+  figure {
+    display: inline-block;
+    max-width: 100%;
+    vertical-align: top;
+  }
+  figure + figure {
+    margin-left: 12pt;
+  }
   .pictures {
-    display: flex;
-    gap: 12pt;
     padding-top: 8pt;
     page-break-inside: avoid;
   }

@@ -16,8 +16,7 @@ import { html, type Html } from './html';
 import { moneyHtml } from './moneyHtml';
 
 function withDetail(text: string, detail: string | null): Html {
-  return html`${passage(text)}
-    <p class="muted">${detail}</p>`;
+  return html`<bdi>${text}</bdi> ${detail && html`<span class="muted">· ${detail}</span>`}`;
 }
 
 function promisesHtml({ promises }: ReportContents, now: Date): Html | null {
@@ -82,7 +81,7 @@ export function summaryHtml(
     indexHtml(exhibits),
     notes && section('Notes', passage(notes)),
   ];
-  return html`<div class="summary">
+  return html`<div>
     <p class="masthead"><b>Dispute report</b> <span>${formatLongDay(dayOf(now))}</span></p>
     <h1>${title}</h1>
     ${parts}

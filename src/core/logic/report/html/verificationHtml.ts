@@ -3,7 +3,7 @@ import { html, type Html } from './html';
 
 export function verificationHtml(fileName: string, contentSha256: string): Html {
   const commands = [
-    `pdfdetach -savefile ${CONTENTS_FILE_NAME} ${fileName}`,
+    `pdfdetach -saveall ${fileName}`,
     `sha256sum ${CONTENTS_FILE_NAME} ${fileName}`,
   ];
   return html`<section class="verification">

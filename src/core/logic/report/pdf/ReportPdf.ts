@@ -9,6 +9,7 @@ import {
 import { CONTENTS_FILE_NAME } from '../contents';
 import type { Size } from '../paper';
 import type { Enclosure } from '../PreparedExhibit';
+import { embeddable } from './embeddable';
 import { enclosePdf } from './enclosePdf';
 import { stampFooters, stampLaterSheets } from './stamps';
 
@@ -46,10 +47,11 @@ export class ReportPdf {
     sheets: readonly PDFPage[],
     printedHeading: Uint8Array,
   ): Promise<void> {
-    const [heading] = await this.document.embedPdf(printedHeading, [0]);
     const [first] = sheets;
-    if (!heading || !first) throw new Error('An exhibit needs a heading and a page.');
+    if (!first) throw new Error('An exhibit needs a page.');
 
+    const printed = await PDFDocument.load(printedHeading);
+    const heading = await this.document.embedPage(embeddable(printed.getPage(0)));
     first.drawPage(heading, { y: first.getHeight() - heading.height });
     stampLaterSheets(sheets, this.font, exhibit);
     for (const sheet of sheets) this.document.addPage(sheet);

@@ -15,7 +15,9 @@ import type { Size } from '../paper';
 import type { Enclosure } from '../PreparedExhibit';
 import { flattenAnnotations } from './annotations';
 import { hasArea, sizeOf, visibleBox } from './boxes';
+import { embeddable } from './embeddable';
 import { drawFieldValues } from './formFields';
+import { copyLayers } from './layers';
 import { placePage } from './placement';
 
 /** A page as an object that can be drawn on another page. */
@@ -39,10 +41,8 @@ function isDamaged(page: PDFPage): boolean {
 }
 
 async function toDrawing(page: PDFPage): Promise<PageDrawing> {
-  // A blank page may have no contents at all, and the embedder insists on some.
-  if (!page.node.has(PDFName.Contents)) page.node.set(PDFName.Contents, page.doc.context.obj([]));
   const box = visibleBox(page);
-  const embedder = await PDFPageEmbedder.for(page.node, box);
+  const embedder = await PDFPageEmbedder.for(embeddable(page).node, box);
   const ref = await embedder.embedIntoContext(page.doc.context);
   return { ref, size: sizeOf(box), rotation: reduceRotation(page.getRotation().angle + 360) };
 }
@@ -91,5 +91,6 @@ export async function enclosePdf(
   const sheets = drawings.map((drawing, index) =>
     drawSheet(report, { ...drawing, ref: copier.copy(drawing.ref) }, paper, index === 0),
   );
+  copyLayers(source, report, copier);
   return { kind: 'pages', sheets };
 }

@@ -1,8 +1,10 @@
 import {
   PDFBool,
+  PDFCheckBox,
   PDFDropdown,
   PDFName,
   PDFOptionList,
+  PDFRadioGroup,
   PDFTextField,
   type PDFDocument,
   type PDFField,
@@ -16,22 +18,30 @@ function textIn(field: PDFField): string {
   return '';
 }
 
+function isTicked(field: PDFField): boolean {
+  if (field instanceof PDFCheckBox) return field.isChecked();
+  return field instanceof PDFRadioGroup && field.getSelected() !== undefined;
+}
+
+function needsDrawing(field: PDFField, isFormStale: boolean): boolean {
+  if (textIn(field) !== '') return isFormStale || field.needsAppearancesUpdate();
+  return isTicked(field) && field.needsAppearancesUpdate();
+}
+
 /**
  * Some forms hold their answers as bare values, and leave it to the viewer to draw them. This draws
  * them, and gives false for an answer in a script that the built-in font would turn into "?".
  */
 export function drawFieldValues(source: PDFDocument): boolean {
   const form = source.getForm();
-  const font = form.getDefaultFont();
-  const drawable = new Set(String.fromCodePoint(...font.getCharacterSet()));
   const isStale = form.acroForm.dict.lookup(PDFName.of('NeedAppearances')) === PDFBool.True;
+  const fields = form.getFields().filter((field) => needsDrawing(field, isStale));
 
-  for (const field of form.getFields()) {
-    const characters = Array.from(textIn(field).replace(/\s/g, ''));
-    const needsDrawing = (isStale && characters.length > 0) || field.needsAppearancesUpdate();
-    if (!needsDrawing) continue;
-    if (!characters.every((character) => drawable.has(character))) return false;
-    field.defaultUpdateAppearances(font);
-  }
+  const font = form.getDefaultFont();
+  const drawable = String.fromCodePoint(...font.getCharacterSet());
+  const characters = Array.from(fields.map(textIn).join('').replace(/\s/g, ''));
+  if (!characters.every((character) => drawable.includes(character))) return false;
+
+  for (const field of fields) field.defaultUpdateAppearances(font);
   return true;
 }

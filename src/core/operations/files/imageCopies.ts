@@ -8,8 +8,8 @@ import type { Services } from '../Services';
 // Small print survives a lower quality far better than it survives fewer pixels.
 const COPIES = {
   tile: { maxPixels: 600 * 450, quality: 0.7 },
-  page: { maxPixels: 2000 * 1500, quality: 0.6 },
-  compactPage: { maxPixels: 2000 * 1500, quality: 0.35 },
+  page: { maxPixels: 2000 * 1500, quality: 0.5 },
+  compactPage: { maxPixels: 2000 * 1500, quality: 0.25 },
 };
 
 export type CopyKind = keyof typeof COPIES;

@@ -48,6 +48,23 @@ module.exports = defineConfig([
   globalIgnores(['**/.expo', 'dist', 'android', 'ios', 'coverage', 'test-results']),
   expoConfig,
   {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          pathGroups: [
+            { pattern: '@/**', group: 'internal' },
+            { pattern: 'test/**', group: 'internal' },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: TESTS,
     languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },

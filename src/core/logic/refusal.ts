@@ -7,3 +7,7 @@ export interface Refusal {
 export function refuse(message: string): Refusal {
   return { status: 'refused', message };
 }
+
+export function isRefusal(outcome: { status: string }): outcome is Refusal {
+  return outcome.status === 'refused';
+}

@@ -87,3 +87,13 @@ export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
 export function isActive(status: CaseStatus): boolean {
   return status === 'open' || status === 'waiting';
 }
+
+/** "Credit card ending 4242". Null until the user has said how they paid. */
+export function describePayment({
+  paymentMethod,
+  cardLastFour,
+}: Pick<Case, 'paymentMethod' | 'cardLastFour'>): string | null {
+  if (!paymentMethod) return null;
+  const label = PAYMENT_METHOD_LABELS[paymentMethod];
+  return cardLastFour ? `${label} ending ${cardLastFour}` : label;
+}

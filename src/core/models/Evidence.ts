@@ -68,3 +68,9 @@ export function isImage(item: Evidence): item is ImageEvidence {
 export function evidenceTitle(item: Evidence): string {
   return item.caption ?? item.fileName ?? EVIDENCE_KIND_LABELS[item.kind];
 }
+
+/** The kinds that the user may give an item, which depend on what it holds. */
+export function kindsOpenTo(item: Evidence): EvidenceKind[] {
+  if (isImage(item)) return ['photo', 'screenshot', 'receipt'];
+  return isPdf(item) ? ['pdf', 'receipt', 'email'] : ['email', 'receipt', 'callSummary', 'note'];
+}

@@ -31,3 +31,10 @@ export function formatNearDay(day: Day, now: Date): string {
 export function formatMoment(instant: Instant, now: Date): string {
   return `${formatShortDay(dayOf(instant), now)}, ${timeOf(instant)}`;
 }
+
+/** For use in a sentence: "tomorrow at 09:00", "on 4 Jan at 09:00" */
+export function formatNearMoment(instant: Instant, now: Date): string {
+  const day = dayOf(instant);
+  const isNamedByDate = daysBetween(dayOf(now), day) > 1;
+  return `${isNamedByDate ? 'on ' : ''}${formatNearDay(day, now)} at ${timeOf(instant)}`;
+}

@@ -1,4 +1,6 @@
-export interface TextPart {
+import { countOf } from '../text/wording';
+
+interface TextPart {
   text: string;
   start: number;
   isGap: boolean;
@@ -23,4 +25,10 @@ export function splitAtGaps(body: string): TextPart[] {
 
 export function gapsIn(body: string): TextPart[] {
   return splitAtGaps(body).filter((part) => part.isGap);
+}
+
+/** "2 details are missing". Null when none is. */
+export function describeGaps(body: string): string | null {
+  const count = gapsIn(body).length;
+  return count > 0 ? `${countOf(count, 'detail is', 'details are')} missing` : null;
 }

@@ -1,4 +1,4 @@
-import { PAYMENT_METHOD_LABELS, type Case } from '@/core/models/Case';
+import { describePayment, type Case } from '@/core/models/Case';
 import type { MoneyEntry } from '@/core/models/MoneyEntry';
 
 import { paymentDate } from '../cases/caseDates';
@@ -7,12 +7,6 @@ import { balanceOf } from '../money/balance';
 import { allCharges, type Charge } from '../money/charges';
 import { formatMoney } from '../money/formatMoney';
 import { gap } from './gaps';
-
-function paidBy({ paymentMethod, cardLastFour }: Case): string {
-  if (!paymentMethod || paymentMethod === 'other') return '';
-  const ending = cardLastFour ? ` ending ${cardLastFour}` : '';
-  return `Paid by: ${PAYMENT_METHOD_LABELS[paymentMethod]}${ending}`;
-}
 
 /** The placeholders about money. They keep what was paid apart from what is asked for. */
 export function moneyValues(
@@ -44,7 +38,7 @@ export function moneyValues(
   return {
     amount: money(first.amountMinor),
     paymentDate: when(first),
-    paidBy: paidBy(claim),
+    paidBy: claim.paymentMethod ? `Paid by: ${describePayment(claim)}` : '',
     charges,
     laterCharges: later.length > 0 ? `You have also charged me:\n${list(later)}\n${total}` : '',
     account: balance ? `I have paid:\n${charges}` : '',

@@ -4,6 +4,7 @@ export interface Currency {
   code: string;
   name: string;
   digits: number;
+  countries: string[];
 }
 
 // ISO 4217 also lists metals, bond units and test codes. They all start with X, as do these.
@@ -11,7 +12,7 @@ const SHARED_CURRENCIES = ['XAF', 'XCD', 'XOF', 'XPF'];
 
 export const CURRENCIES: readonly Currency[] = iso4217
   .filter(({ code }) => !code.startsWith('X') || SHARED_CURRENCIES.includes(code))
-  .map(({ code, currency, digits }) => ({ code, name: currency, digits }));
+  .map(({ code, currency, digits, countries }) => ({ code, name: currency, digits, countries }));
 
 const DIGITS_BY_CODE = new Map(CURRENCIES.map(({ code, digits }) => [code, digits]));
 

@@ -108,3 +108,9 @@ export function nextStepOf(progress: Progress, now: Date): NextStep {
   const rung = ladder[highestTaken + 1];
   return rung ? { kind: 'write', rung } : { kind: 'chase' };
 }
+
+/** A bank or a mediator decides on the proof, so from there on the report goes with the letter. */
+export function needsReport(step: NextStep): boolean {
+  if (step.kind === 'chase') return true;
+  return 'rung' in step && (step.rung.id === 'bank' || step.rung.id === 'mediator');
+}

@@ -84,3 +84,11 @@ export function timeLimitsOf(
     })
     .sort(mostPressingFirst);
 }
+
+/** "Ask for a chargeback by 30 Jan 2027" */
+export function describeLimit({ action, state, date }: TimeLimit): string {
+  if (!date) return action;
+  if (state === 'passed') return `${action}: passed on ${formatDay(date)}`;
+  if (state === 'mayHavePassed') return `${action}: may have passed on ${formatDay(date)}`;
+  return `${action} ${state === 'wait' ? 'after' : 'by'} ${formatDay(date)}`;
+}

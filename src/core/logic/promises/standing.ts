@@ -1,3 +1,4 @@
+import type { Day } from '@/core/models/fields';
 import type { SupportPromise } from '@/core/models/SupportPromise';
 
 import { hasDayEnded } from '../dates/days';
@@ -18,4 +19,8 @@ export function standingOf(
 ): PromiseStanding {
   const isOverdue = state === 'pending' && dueOn !== null && hasDayEnded(dueOn, now);
   return isOverdue ? 'overdue' : state;
+}
+
+export function dueDateProblem(promisedOn: Day, dueOn: Day | null): string | null {
+  return dueOn && dueOn < promisedOn ? 'The due date cannot be before the promise was made.' : null;
 }

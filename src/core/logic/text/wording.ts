@@ -29,3 +29,8 @@ export function formatSize(bytes: number): string {
   if (bytes < MEGABYTE) return `${Math.ceil(bytes / 1024)} KB`;
   return `${(bytes / MEGABYTE).toFixed(1)} MB`;
 }
+
+/** A hash in groups of eight, for comparing by eye. */
+export function formatHash(sha256: string): string {
+  return sha256.replace(/.{8}(?!$)/g, '$& ');
+}

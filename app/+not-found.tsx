@@ -1,0 +1,3 @@
+import { GoneScreen } from '@/components/layout/GoneScreen';
+
+export default GoneScreen;

@@ -1,0 +1,3 @@
+import { CaseScreen } from '@/features/cases/screens/CaseScreen';
+
+export default CaseScreen;

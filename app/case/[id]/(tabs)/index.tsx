@@ -1,0 +1,3 @@
+import { EvidenceTab } from '@/features/evidence/screens/EvidenceTab';
+
+export default EvidenceTab;

@@ -1,0 +1,3 @@
+import { MessagesTab } from '@/features/messages/screens/MessagesTab';
+
+export default MessagesTab;

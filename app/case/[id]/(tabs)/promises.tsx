@@ -1,0 +1,3 @@
+import { PromisesTab } from '@/features/promises/screens/PromisesTab';
+
+export default PromisesTab;

@@ -1,0 +1,3 @@
+import { RemindersTab } from '@/features/reminders/screens/RemindersTab';
+
+export default RemindersTab;

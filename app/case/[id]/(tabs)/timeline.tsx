@@ -1,0 +1,3 @@
+import { TimelineTab } from '@/features/timeline/screens/TimelineTab';
+
+export default TimelineTab;

@@ -1,0 +1,3 @@
+import { EditCaseScreen } from '@/features/cases/screens/EditCaseScreen';
+
+export default EditCaseScreen;

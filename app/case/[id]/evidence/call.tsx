@@ -1,0 +1,3 @@
+import { NewCallScreen } from '@/features/evidence/screens/NewCallScreen';
+
+export default NewCallScreen;

@@ -1,0 +1,3 @@
+import { ImageScreen } from '@/features/evidence/screens/ImageScreen';
+
+export default ImageScreen;

@@ -1,0 +1,3 @@
+import { EvidenceScreen } from '@/features/evidence/screens/EvidenceScreen';
+
+export default EvidenceScreen;

@@ -1,0 +1,3 @@
+import { NewTextScreen } from '@/features/evidence/screens/NewTextScreen';
+
+export default NewTextScreen;

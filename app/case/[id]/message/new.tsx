@@ -1,0 +1,3 @@
+import { NewMessageScreen } from '@/features/messages/screens/NewMessageScreen';
+
+export default NewMessageScreen;

@@ -1,0 +1,3 @@
+import { SavedMessageScreen } from '@/features/messages/screens/SavedMessageScreen';
+
+export default SavedMessageScreen;

@@ -1,0 +1,3 @@
+import { MarkSentScreen } from '@/features/messages/screens/MarkSentScreen';
+
+export default MarkSentScreen;

@@ -1,0 +1,3 @@
+import { NextStepsScreen } from '@/features/nextSteps/screens/NextStepsScreen';
+
+export default NextStepsScreen;

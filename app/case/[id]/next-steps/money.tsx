@@ -1,0 +1,3 @@
+import { MoneyScreen } from '@/features/nextSteps/screens/MoneyScreen';
+
+export default MoneyScreen;

@@ -1,0 +1,3 @@
+import { PaymentScreen } from '@/features/nextSteps/screens/PaymentScreen';
+
+export default PaymentScreen;

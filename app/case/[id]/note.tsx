@@ -1,0 +1,3 @@
+import { NoteScreen } from '@/features/timeline/screens/NoteScreen';
+
+export default NoteScreen;

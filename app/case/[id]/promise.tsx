@@ -1,0 +1,3 @@
+import { PromiseScreen } from '@/features/promises/screens/PromiseScreen';
+
+export default PromiseScreen;

@@ -1,0 +1,3 @@
+import { ReminderScreen } from '@/features/reminders/screens/ReminderScreen';
+
+export default ReminderScreen;

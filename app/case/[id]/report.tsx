@@ -1,0 +1,3 @@
+import { ReportScreen } from '@/features/report/screens/ReportScreen';
+
+export default ReportScreen;

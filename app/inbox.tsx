@@ -1,0 +1,3 @@
+import { InboxScreen } from '@/features/inbox/screens/InboxScreen';
+
+export default InboxScreen;

@@ -1,0 +1,3 @@
+import { HomeScreen } from '@/features/cases/screens/HomeScreen';
+
+export default HomeScreen;

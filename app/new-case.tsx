@@ -1,0 +1,3 @@
+import { NewCaseScreen } from '@/features/cases/screens/NewCaseScreen';
+
+export default NewCaseScreen;

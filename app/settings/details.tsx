@@ -1,0 +1,3 @@
+import { YourDetailsScreen } from '@/features/settings/screens/YourDetailsScreen';
+
+export default YourDetailsScreen;

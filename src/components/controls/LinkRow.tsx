@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { Row } from '../layout/Row';
+import { Icon, type IconName } from '../ui/Icon';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail: string;
+  onPress(): void;
+}
+
+/** A row that opens something. */
+export function LinkRow({ icon, ...row }: Props): ReactNode {
+  return (
+    <Row
+      {...row}
+      leading={<Icon name={icon} ink="accent" />}
+      trailing={<Icon name="chevron-right" ink="muted" />}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { MAX_QUERY_LENGTH } from '@/core/logic/search/fold';
+import { corner, size, space, textStyles } from '@/theme/scales';
+import { usePalette } from '@/theme/usePalette';
+
+import { IconButton } from './IconButton';
+import { Icon } from '../ui/Icon';
+
+interface Props {
+  label: string;
+  value: string;
+  onChange(query: string): void;
+}
+
+export function SearchBox({ label, value, onChange }: Props): ReactNode {
+  const palette = usePalette();
+  return (
+    <View style={[styles.box, { backgroundColor: palette.inset }]}>
+      <Icon name="magnify" ink="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.muted}
+        value={value}
+        onChangeText={onChange}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.input, { color: palette.text }]}
+      />
+      {value !== '' && (
+        <IconButton icon="close" label="Clear" ink="muted" onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingStart: space.md,
+    borderRadius: corner.round,
+  },
+  input: { ...textStyles.input, flex: 1, minWidth: 0, minHeight: size.touch },
+});

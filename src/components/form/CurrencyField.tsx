@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useFeedback } from '@/hooks/useFeedback';
+
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { PickerFace } from './PickerFace';
+import { CurrencySheet } from '../overlays/CurrencySheet';
+
+export function CurrencyField<Typed extends FieldValues, Values>({
+  fixedBecause,
+  label,
+  ...binding
+}: FieldProps<Typed, Values> & { fixedBecause: string | null }): ReactNode {
+  const { value, onChange } = useController(binding).field;
+  const { notify } = useFeedback();
+  const sheet = useDisclosure();
+
+  return (
+    <FieldFrame label={label}>
+      <PickerFace
+        label={label}
+        text={value}
+        icon={fixedBecause ? 'lock-outline' : 'chevron-down'}
+        onPress={fixedBecause ? () => notify(fixedBecause) : sheet.open}
+      />
+      {sheet.isOpen && (
+        <CurrencySheet title={label} value={value} onChange={onChange} onClose={sheet.close} />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import type { RunningJob } from '@/hooks/useLongJob';
+
+import { Dialog } from './Dialog';
+import { Button } from '../controls/Button';
+import { Meter } from '../ui/Meter';
+
+export function ProgressDialog({ job }: { job: RunningJob | null }): ReactNode {
+  if (!job) return null;
+  return (
+    <Dialog title={job.title} buttons={<Button look="text" label="Cancel" onPress={job.cancel} />}>
+      <Meter label={job.title} fraction={job.progress} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,84 @@
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useOverlay } from '@/hooks/useOverlay';
+import { corner, FADE_MILLISECONDS, size, space } from '@/theme/scales';
+import { usePalette } from '@/theme/usePalette';
+
+import { ButtonRow } from '../controls/ButtonRow';
+import { Text } from '../ui/Text';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** For content with a list and a keyboard of its own: the sheet is tall, and does not scroll. */
+  isTall?: boolean;
+  /** Buttons that stay under the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet. It shows for as long as it is rendered. */
+export function Sheet({ title, onClose, isTall = false, footer, children }: Props): ReactNode {
+  const palette = usePalette();
+  const paddingBottom = useSafeAreaInsets().bottom + space.sm;
+  const translateY = useSharedValue<number>(space.xxl);
+  useEffect(() => translateY.set(withTiming(0, { duration: FADE_MILLISECONDS })), [translateY]);
+  useOverlay();
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel="Dismiss"
+        style={styles.anchor}
+        contentContainerStyle={[styles.frame, isTall && styles.tall]}
+      >
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          style={[
+            styles.sheet,
+            { backgroundColor: palette.card, paddingBottom, transform: [{ translateY }] },
+          ]}
+        >
+          <View style={[styles.handle, { backgroundColor: palette.outline }]} />
+          <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {isTall ? children : <ScrollView>{children}</ScrollView>}
+          {footer && (
+            <View style={styles.footer}>
+              <ButtonRow>{footer}</ButtonRow>
+            </View>
+          )}
+        </Animated.View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { justifyContent: 'flex-end', marginBottom: 0 },
+  frame: { alignSelf: 'center', width: '100%', maxWidth: size.readable, maxHeight: '92%' },
+  tall: { height: '92%' },
+  sheet: {
+    flexGrow: 1,
+    flexShrink: 1,
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: space.xl,
+    height: space.xs,
+    marginTop: space.sm,
+    borderRadius: corner.round,
+  },
+  footer: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  title: { flexShrink: 0, margin: space.md, marginBottom: space.sm },
+});

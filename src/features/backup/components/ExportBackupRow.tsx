@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/controls/Button';
+import { LinkRow } from '@/components/controls/LinkRow';
+import { Row } from '@/components/layout/Row';
+import { ProgressDialog } from '@/components/overlays/ProgressDialog';
+import { Sheet } from '@/components/overlays/Sheet';
+import { IconTile } from '@/components/ui/IconTile';
+import { formatMoment } from '@/core/logic/dates/formatDate';
+import { formatSize } from '@/core/logic/text/wording';
+import type { Instant } from '@/core/models/fields';
+import { exportBackup, type BackupFile } from '@/core/operations/backup/exportBackup';
+import { saveBackupToFolder } from '@/core/operations/backup/saveBackupToFolder';
+import { shareBackup } from '@/core/operations/backup/shareBackup';
+import { useAction } from '@/hooks/useAction';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useLongJob } from '@/hooks/useLongJob';
+import { useNow, useServices } from '@/hooks/useRuntime';
+
+function BackupReady({ backup, onClose }: { backup: BackupFile; onClose(): void }): ReactNode {
+  const services = useServices();
+  const { succeed } = useFeedback();
+  const share = useAction('The backup could not be shared.', () => shareBackup(services, backup));
+  const save = useAction('The backup could not be saved there.', async () => {
+    if ((await saveBackupToFolder(services, backup)) === 'cancelled') return;
+    succeed('Backup saved.');
+    onClose();
+  });
+
+  const footer = (
+    <>
+      <Button look="outlined" label="Save to a folder" isBusy={save.isBusy} onPress={save.run} />
+      <Button icon="share-variant-outline" label="Share" onPress={share.run} />
+    </>
+  );
+  return (
+    <Sheet title="Your backup is ready to put away" onClose={onClose} footer={footer}>
+      <Row
+        isStrong
+        title={backup.fileName}
+        detail={formatSize(backup.sizeBytes)}
+        leading={<IconTile icon="archive-outline" hue="teal" />}
+      />
+      <Row
+        ink="muted"
+        title="It is not encrypted, so keep it somewhere private and off this phone."
+      />
+    </Sheet>
+  );
+}
+
+export function ExportBackupRow({ lastSavedAt }: { lastSavedAt: Instant | null }): ReactNode {
+  const services = useServices();
+  const now = useNow();
+  const { running, follow } = useLongJob();
+  const [backup, setBackup] = useState<BackupFile | null>(null);
+
+  const write = useAction(
+    'The backup could not be written. Check that the phone has space.',
+    async () => {
+      const outcome = await follow('Writing your backup', (job) => exportBackup(services, job));
+      if (outcome.status === 'written') setBackup(outcome);
+      return outcome;
+    },
+  );
+
+  const detail = lastSavedAt
+    ? `Last saved to a folder ${formatMoment(lastSavedAt, now)}`
+    : 'Never saved to a folder';
+  return (
+    <>
+      <LinkRow
+        icon="archive-arrow-up-outline"
+        title="Export backup"
+        detail={detail}
+        onPress={write.run}
+      />
+      <ProgressDialog job={running} />
+      {backup && <BackupReady backup={backup} onClose={() => setBackup(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+import { CaseListScreen } from './CaseListScreen';
+
+/** Where the list has a pane of its own, home is the space beside it. */
+export function HomeScreen(): ReactNode {
+  if (!useWindowLayout().isSplit) return <CaseListScreen />;
+  return (
+    <EmptyState
+      icon="arrow-left"
+      title="No case is open"
+      message="A case’s evidence, promises and next steps appear here."
+    />
+  );
+}

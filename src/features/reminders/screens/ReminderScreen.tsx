@@ -1,0 +1,79 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { choicesOf } from '@/components/controls/choices';
+import { DeleteButton } from '@/components/controls/DeleteButton';
+import { QuickDays } from '@/components/controls/QuickDays';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DayField } from '@/components/form/DayField';
+import { FieldPair } from '@/components/form/FieldPair';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { TimeField } from '@/components/form/TimeField';
+import { GoneScreen } from '@/components/layout/GoneScreen';
+import type { TimeOfDay } from '@/core/models/fields';
+import { REMINDER_KIND_LABELS, reminderSchema, type Reminder } from '@/core/models/Reminder';
+import { deleteReminder } from '@/core/operations/reminders/deleteReminder';
+import { saveReminder } from '@/core/operations/reminders/saveReminder';
+import { getSettings } from '@/core/operations/settings/getSettings';
+import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useEditor } from '@/hooks/useEditor';
+import { useQuery } from '@/hooks/useQuery';
+import { useServices } from '@/hooks/useRuntime';
+
+import { reminderFormSchema, typedReminder } from '../reminderForm';
+
+const KINDS = choicesOf(reminderSchema.shape.kind.options, REMINDER_KIND_LABELS);
+
+interface Props {
+  caseId: string;
+  reminder: Reminder | null;
+  usualTime: TimeOfDay;
+}
+
+function ReminderForm({ caseId, reminder, usualTime }: Props): ReactNode {
+  const services = useServices();
+  const { form, save, finish } = useEditor({
+    schema: reminderFormSchema,
+    initial: typedReminder(reminder, usualTime),
+    save: async (fields, leave) => {
+      const { id = null, promiseId = null } = reminder ?? {};
+      const outcome = await saveReminder(services, { ...fields, id, caseId, promiseId });
+      if (outcome.status === 'saved') leave();
+      return outcome;
+    },
+  });
+  const { control } = form;
+  const { value: day, onChange: setDay } = useController({ control, name: 'day' }).field;
+
+  const actions = reminder && (
+    <DeleteButton
+      thing="reminder"
+      consequence="You will not be notified."
+      leave={finish}
+      remove={() => deleteReminder(services, reminder)}
+    />
+  );
+  return (
+    <FormScreen title={reminder ? 'Edit reminder' : 'New reminder'} save={save} actions={actions}>
+      <TextField control={control} name="label" label="Remind me to" />
+      <ChoiceField control={control} name="kind" label="Kind" choices={KINDS} />
+      <FieldPair>
+        <DayField control={control} name="day" label="Date" />
+        <TimeField control={control} name="time" label="Time" />
+      </FieldPair>
+      <QuickDays value={day} onChange={setDay} />
+    </FormScreen>
+  );
+}
+
+export function ReminderScreen(): ReactNode {
+  const { reminderId } = useLocalSearchParams();
+  const { claim, reminders } = useCurrentCase();
+  const usualTime = useQuery(getSettings)?.defaultReminderTime;
+  const reminder = reminders.find(({ id }) => id === reminderId) ?? null;
+
+  if (reminderId && !reminder) return <GoneScreen thing="reminder" />;
+  return usualTime && <ReminderForm caseId={claim.id} reminder={reminder} usualTime={usualTime} />;
+}

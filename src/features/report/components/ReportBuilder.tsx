@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/controls/Button';
+import { SwitchRow } from '@/components/controls/SwitchRow';
+import { Screen } from '@/components/layout/Screen';
+import { ProgressDialog } from '@/components/overlays/ProgressDialog';
+import { Card } from '@/components/ui/Card';
+import { defaultChoices, type ReportChoices } from '@/core/logic/report/choices';
+import type { Evidence } from '@/core/models/Evidence';
+import { exportReport, type ExportedReport } from '@/core/operations/report/exportReport';
+import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useAction } from '@/hooks/useAction';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useLongJob } from '@/hooks/useLongJob';
+import { useServices } from '@/hooks/useRuntime';
+
+import { ContentChoices, ExhibitChoices, MessageChoice } from './ChoiceSections';
+import { EarlierReports } from './EarlierReports';
+import { ReportGaps } from './ReportGaps';
+
+interface Props {
+  evidence: Evidence[];
+  onExported(exported: ExportedReport): void;
+}
+
+export function ReportBuilder({ evidence, onExported }: Props): ReactNode {
+  const services = useServices();
+  const { claim, messages } = useCurrentCase();
+  const { succeed } = useFeedback();
+  const { running, follow } = useLongJob();
+  const [choices, setChoices] = useState(() => defaultChoices(evidence, messages));
+  const onChange = (changes: Partial<ReportChoices>): void =>
+    setChoices({ ...choices, ...changes });
+
+  const generate = useAction('The report could not be made. Nothing was saved.', async () => {
+    const outcome = await follow('Making your report', (job) =>
+      exportReport(services, claim.id, choices, job),
+    );
+    if (outcome.status !== 'exported') return outcome;
+    succeed();
+    onExported(outcome);
+  });
+
+  return (
+    <Screen title="Report" exit="close" footer={<Button label="Generate" onPress={generate.run} />}>
+      <ReportGaps tickedIds={choices.evidenceIds} />
+      <ExhibitChoices evidence={evidence} choices={choices} onChange={onChange} />
+      <ContentChoices choices={choices} onChange={onChange} />
+      <MessageChoice messages={messages} choices={choices} onChange={onChange} />
+      <Card isFlush>
+        <SwitchRow
+          title="Smaller file"
+          detail="Banks take 2 to 5 MB. Small print stays legible."
+          isOn={choices.smallerFile}
+          onChange={(smallerFile) => onChange({ smallerFile })}
+        />
+      </Card>
+      <EarlierReports caseId={claim.id} />
+      <ProgressDialog job={running} />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+
+import type { Device } from '@/core/interfaces/Device';
+import { launch } from '@/core/operations/launch';
+import { createServices } from '@/core/operations/Services';
+import type { Runtime } from '@/hooks/useRuntime';
+import { NewerDatabaseError } from '@/infrastructure/sqlite/migrate';
+import { openStorage } from '@/infrastructure/sqlite/openStorage';
+import { createAppStore } from '@/store/appStore';
+
+type Startup =
+  | { status: 'starting' }
+  | { status: 'running'; runtime: Runtime }
+  | { status: 'failed'; problem: 'newerDatabase' | 'unreadableDatabase' };
+
+async function start(device: Device): Promise<Startup> {
+  try {
+    const store = createAppStore();
+    const storage = await openStorage(await device.openDatabase(), store.getState().refresh);
+    const services = createServices(device, storage);
+    const { lockEnabled } = await launch(services);
+    store.getState().setLocked(lockEnabled);
+    return { status: 'running', runtime: { services, store } };
+  } catch (fault) {
+    device.system.logFault(fault);
+    const problem = fault instanceof NewerDatabaseError ? 'newerDatabase' : 'unreadableDatabase';
+    return { status: 'failed', problem };
+  }
+}
+
+/** Opens the database on the device, and joins the layers together. */
+export function useStartup(device: Device): { startup: Startup; retry(): void } {
+  const [startup, setStartup] = useState<Startup>({ status: 'starting' });
+  const isStarting = startup.status === 'starting';
+  useEffect(() => {
+    if (isStarting) void start(device).then(setStartup);
+  }, [device, isStarting]);
+
+  return { startup, retry: () => setStartup({ status: 'starting' }) };
+}

@@ -1,5 +1,6 @@
-import { withDangerousMod, XML, type ConfigPlugin } from 'expo/config-plugins';
 import { join } from 'node:path';
+
+import { withDangerousMod, XML, type ConfigPlugin } from 'expo/config-plugins';
 
 // A debug build needs these for Metro and the developer menu, so `blockedPermissions` will not do.
 const DEBUG_ONLY = ['android.permission.INTERNET', 'android.permission.SYSTEM_ALERT_WINDOW'];

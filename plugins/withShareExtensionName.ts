@@ -1,6 +1,7 @@
-import { withFinalizedMod, type ConfigPlugin } from 'expo/config-plugins';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+
+import { withFinalizedMod, type ConfigPlugin } from 'expo/config-plugins';
 
 const DISPLAY_NAME = /(?<=<key>CFBundleDisplayName<\/key>\s*<string>)[^<]*/;
 

@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+
 import {
   AndroidConfig,
   withAndroidManifest,
@@ -5,7 +7,6 @@ import {
   XML,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import { join } from 'node:path';
 
 const RULES_NAME = 'data_extraction_rules';
 const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { z } from 'zod';
 
 import { check, inTempFolder, REPOSITORY, runExpo } from './support';

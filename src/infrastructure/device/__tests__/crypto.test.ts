@@ -1,4 +1,5 @@
 import { assert, asyncProperty, uint8Array } from 'fast-check';
+
 import { sha256Of } from 'test/builders';
 
 import { expoCrypto } from '../crypto';

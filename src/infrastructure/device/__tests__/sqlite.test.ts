@@ -1,8 +1,9 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+
+import { openStorage } from '@/infrastructure/sqlite/openStorage';
 import { aCase } from 'test/builders';
 import { FakeDatabase } from 'test/fakes/FakeDatabase';
 
-import { openStorage } from '@/infrastructure/sqlite/openStorage';
 
 import { openDatabase } from '../sqlite';
 

@@ -7,8 +7,8 @@ import {
 
 import type { ImageTool } from '@/core/interfaces/Imaging';
 
-import { moveIn, uriOf } from '../files/appFolders';
 import { paintWhiteBehind } from './whiteBackground';
+import { moveIn, uriOf } from '../files/appFolders';
 
 /** A decoded photo holds tens of megabytes of native memory, so it is let go of at once. */
 async function withRendered<Result>(

@@ -6,8 +6,8 @@ import type { AppPath } from '@/core/interfaces/FileStore';
 import type { Sharing } from '@/core/interfaces/Sharing';
 
 import { hasCode } from '../errorCode';
-import { fileAt, uriOf } from '../files/appFolders';
 import { saveToFolder } from './saveToFolder';
+import { fileAt, uriOf } from '../files/appFolders';
 
 const PDF = 'application/pdf';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;

@@ -1,4 +1,5 @@
 import { setNotificationHandler } from 'expo-notifications';
+
 import { setDate } from 'test/clock';
 
 import { createExpoNotifications } from '../notifications';

@@ -4,7 +4,6 @@ import { openStorage } from '@/infrastructure/sqlite/openStorage';
 import { aCase } from 'test/builders';
 import { FakeDatabase } from 'test/fakes/FakeDatabase';
 
-
 import { openDatabase } from '../sqlite';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));

@@ -1,5 +1,7 @@
 import { JSONParser, TokenizerError, TokenParserError, TokenType } from '@streamparser/json';
 
+import { MAX_TEXT_LENGTH } from '@/core/models/Evidence';
+
 import { MAX_RECORD_BYTES } from './format';
 
 export type JsonTrouble = 'encoding' | 'syntax' | 'tooLarge';
@@ -7,17 +9,18 @@ export type JsonTrouble = 'encoding' | 'syntax' | 'tooLarge';
 const PATHS = ['$.app', '$.schemaVersion', '$.createdAt', '$.records.*'];
 // A backup is four levels deep, and the parser's work on each value grows with the depth.
 const MAX_DEPTH = 32;
+// The parser drops a U+FEFF from the start of each run of bytes that it decodes. Pasted e-mails
+// hold that character, so the buffer is large enough to make every text a single run.
+const STRING_BUFFER_BYTES = 4 * MAX_TEXT_LENGTH;
 
 /** Takes a backup's JSON in pieces, and holds no more of it than one record. */
 export class JsonFeed {
   /** The top-level fields met so far, apart from `records`. */
   readonly header: Record<string, unknown> = {};
-  // The parser drops a U+FEFF from the start of each run of bytes that it decodes. Pasted e-mails
-  // hold that character, so the buffer is large enough to make every text a single run.
   private readonly parser = new JSONParser({
     paths: PATHS,
     keepStack: false,
-    stringBufferSize: MAX_RECORD_BYTES,
+    stringBufferSize: STRING_BUFFER_BYTES,
   });
   private records: unknown[] = [];
   private bytesWithoutRecord = 0;

@@ -18,8 +18,8 @@ export const SCHEMA_VERSION = 1;
 export const BACKUP_MIME_TYPE = 'application/json';
 
 /** Divisible by three, so that only a file's last chunk ends in base64 padding. */
-export const CHUNK_BYTES = 384 * 1024;
-export const MAX_RECORD_BYTES = 2 * MEGABYTE;
+export const CHUNK_BYTES = 768 * 1024;
+export const MAX_RECORD_BYTES = 4 * MEGABYTE;
 /** A file is hashed in one piece, so it has to fit in memory. */
 export const MAX_HELD_FILE_BYTES = 256 * MEGABYTE;
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { inDocuments, reportFilePath } from '@/core/logic/paths';
+import type { Settings } from '@/core/models/Settings';
 import {
   aCase,
   aMessage,
@@ -13,9 +15,6 @@ import {
 } from 'test/builders';
 import { jpegShowing } from 'test/sampleFiles';
 import { TestPhone } from 'test/TestPhone';
-
-import { inDocuments, reportFilePath } from '@/core/logic/paths';
-import type { Settings } from '@/core/models/Settings';
 
 import { exportBackup } from '../exportBackup';
 import { importBackup } from '../importBackup';

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { aCase, anEmail, anotherCase, aReminder, CASE_ID } from 'test/builders';
-import { jpegShowing } from 'test/sampleFiles';
-import { TestPhone } from 'test/TestPhone';
-
 import { FOLDERS, inDocuments } from '@/core/logic/paths';
 import { reconcileNotifications } from '@/core/operations/reminders/reconcileNotifications';
 import { getSettings } from '@/core/operations/settings/getSettings';
+import { aCase, anEmail, anotherCase, aReminder, CASE_ID } from 'test/builders';
+import { jpegShowing } from 'test/sampleFiles';
+import { TestPhone } from 'test/TestPhone';
 
 import {
   aFullPhone,

@@ -1,8 +1,7 @@
+import { sweepOrphans } from '@/core/operations/files/sweepOrphans';
 import { anotherCase } from 'test/builders';
 import { jpegShowing } from 'test/sampleFiles';
 import { TestPhone } from 'test/TestPhone';
-
-import { sweepOrphans } from '@/core/operations/files/sweepOrphans';
 
 import { aFullPhone, aJobCancelledAt, backupOf, everythingOn, restore } from './backupKit';
 

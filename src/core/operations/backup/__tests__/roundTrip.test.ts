@@ -2,13 +2,13 @@ import { randomBytes } from 'node:crypto';
 
 import canonicalize from 'canonicalize';
 import * as fc from 'fast-check';
-import { anyPhoneContents } from 'test/arbitraries';
-import { aCase, anEmail, anEvent } from 'test/builders';
-import { TestPhone } from 'test/TestPhone';
 
 import { CHUNK_BYTES } from '@/core/logic/backup/format';
 import { inDocuments } from '@/core/logic/paths';
 import { MAX_TEXT_LENGTH } from '@/core/models/Evidence';
+import { anyPhoneContents } from 'test/arbitraries';
+import { aCase, anEmail, anEvent } from 'test/builders';
+import { TestPhone } from 'test/TestPhone';
 
 import { aFullPhone, backupOf, everythingOn, restore } from './backupKit';
 

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
-import { anotherCase } from 'test/builders';
-import { NOW } from 'test/clock';
-import { TestPhone } from 'test/TestPhone';
 
 import { FOLDERS } from '@/core/logic/paths';
 import { MEGABYTE } from '@/core/logic/text/wording';
+import { anotherCase } from 'test/builders';
+import { NOW } from 'test/clock';
+import { TestPhone } from 'test/TestPhone';
 
 import { discardStagedBackup } from '../discardStagedBackup';
 import { stageBackup } from '../stageBackup';

@@ -12,28 +12,36 @@ import { requireSpace } from './requireSpace';
 
 const BASE64_GROWTH = 4 / 3;
 
-/** Appends each stored file to the backup in chunks, once it has passed the check of an import. */
+/** Appends each stored file to the backup, in chunks. */
 export async function writeFiles(
   services: Services,
   path: AppPath,
   files: readonly NamedFile[],
   advance: Advance,
 ): Promise<void> {
-  const { device } = services;
+  const append = (text: string): Promise<void> => services.device.files.appendText(path, text);
   const totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
   await requireSpace(services, totalBytes * BASE64_GROWTH);
 
-  let writtenBytes = 0;
+  let doneBytes = 0;
+  let unwritten = '';
   for (const file of files) {
-    const source = inDocuments(file.filePath);
-    const flaw = await findFileFlaw(services, file, source);
-    if (flaw) throw new BackupRefused(notExported(flaw));
-
     for (let offset = 0; offset < file.sizeBytes; offset += CHUNK_BYTES) {
-      await advance((writtenBytes + offset) / totalBytes);
-      const base64 = await device.files.readBase64(source, { offset, length: CHUNK_BYTES });
-      await device.files.appendText(path, chunkText(file.ownerId, base64));
+      await advance((doneBytes + offset) / totalBytes);
+      // A chunk is read while the one before it is being written.
+      [unwritten] = await Promise.all([readChunk(services, file, offset), append(unwritten)]);
     }
-    writtenBytes += file.sizeBytes;
+    doneBytes += file.sizeBytes;
   }
+  await append(unwritten);
+}
+
+/** Before its first chunk, a file has to pass the check that an import will make. */
+async function readChunk(services: Services, file: NamedFile, offset: number): Promise<string> {
+  const source = inDocuments(file.filePath);
+  const flaw = offset === 0 ? await findFileFlaw(services, file, source) : null;
+  if (flaw) throw new BackupRefused(notExported(flaw));
+
+  const base64 = await services.device.files.readBase64(source, { offset, length: CHUNK_BYTES });
+  return chunkText(file.ownerId, base64);
 }

@@ -10,7 +10,7 @@ import type { Services } from '@/core/operations/Services';
 import { findTextFlaw } from './hashChecks';
 import type { Advance } from './progress';
 
-const ROWS_PER_PAGE = 50;
+const ROWS_PER_PAGE = 25;
 
 /** Starts a backup with the settings and every row. It is one read, so no write comes between. */
 export function writeRows(services: Services, path: AppPath, advance: Advance): Promise<Inventory> {

@@ -14,9 +14,9 @@ export function rowText(record: RowRecord): string {
   return `,\n${JSON.stringify(record)}`;
 }
 
-/** Ids and base64 need no escaping, which spares `JSON.stringify` a pass over every file. */
-export function chunkText(ownerId: string, base64: string): string {
-  return `,\n{"table":"fileChunks","row":{"ownerId":"${ownerId}","base64":"${base64}"}}`;
+/** In parts, because base64 needs no escaping and joining it to the rest would copy all of it. */
+export function chunkParts(ownerId: string, base64: string): string[] {
+  return [`,\n{"table":"fileChunks","row":{"ownerId":"${ownerId}","base64":"`, base64, '"}}'];
 }
 
 export const CLOSING_TEXT = '\n]}\n';

@@ -134,6 +134,15 @@ describe('exportBackup', () => {
     expect(await exportBackup(services, job)).toEqual({ status: 'cancelled' });
   });
 
+  it('leaves no half-written file when it refuses the last file', async () => {
+    const { device, services } = await aFullPhone();
+    await device.files.remove(FOLDERS.reports);
+
+    await exportBackup(services, aJob());
+
+    expect(device.files.under(FOLDERS.scratch)).toEqual([]);
+  });
+
   it('leaves no half-written file when it is cancelled', async () => {
     const { device, services } = await aFullPhone();
 

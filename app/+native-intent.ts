@@ -1,4 +1,13 @@
-/** A share opens the app by a link that names no screen. What was shared comes through the inbox. */
-export function redirectSystemPath({ path }: { path: string }): string | null {
-  return path.includes('://expo-sharing') ? null : path;
+import { isShareLink } from '@/core/logic/shareLink';
+
+/** What was shared comes through the inbox, so its link leaves the open screen where it is. */
+export function redirectSystemPath({
+  path,
+  initial,
+}: {
+  path: string;
+  initial: boolean;
+}): string | null {
+  if (!isShareLink(path)) return path;
+  return initial ? '/' : null;
 }

@@ -49,6 +49,39 @@ export class TestPhone {
     return this.services.storage.read((records) => records[table].page(null, -1));
   }
 
+  async eventTexts(): Promise<string[]> {
+    return (await this.rows('events')).map((event) => event.text);
+  }
+
+  /** Resolves once every image that was waiting has been read. */
+  ocrSettled(): Promise<void> {
+    return this.services.queues.ocrBacklog(async () => {});
+  }
+
+  /** Makes the next reading hang, and gives the function that ends it with a text. */
+  holdOcr(): (text: string) => void {
+    let finish;
+    const reading = new Promise((resolve) => (finish = resolve));
+    this.device.recognizer.recognize.mockReturnValueOnce(reading);
+    return finish;
+  }
+
+  /** Whichever picker opens next, the user picks these files. */
+  willPick(files: Record<string, Uint8Array | string>): void {
+    const { pickers } = this.device;
+    const picked = Object.entries(files).map(([name, bytes]) =>
+      this.device.files.outside(name, bytes),
+    );
+    pickers.takePhoto.mockResolvedValue({ status: 'taken', file: picked[0] });
+    pickers.pickPhotos.mockResolvedValue(picked);
+    pickers.pickDocuments.mockResolvedValue(picked);
+    pickers.pickAnyFile.mockResolvedValue(picked[0]);
+  }
+
+  lastSharedFile(): Promise<Uint8Array> {
+    return this.device.files.readBytes(this.device.sharing.shareFile.mock.lastCall[0]);
+  }
+
   /** Stores a file with its evidence row, a photo unless told otherwise. */
   async storeFile(bytes: Uint8Array, overrides: Partial<Evidence> = {}) {
     const { id = randomUUID(), mimeType = 'image/jpeg' } = overrides;

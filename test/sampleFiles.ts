@@ -9,3 +9,8 @@ export function textShownIn(jpeg: Uint8Array): string {
 
 /** A JPEG that the fake image tool cannot decode. */
 export const DAMAGED_JPEG = jpegShowing('damaged');
+
+export const RECEIPT = jpegShowing('Corner Store\n04/01/2027\nKettle 49.99\nTOTAL €49.99');
+
+/** Enough to be taken for a PDF, and too little to be opened as one. */
+export const PDF_START = '%PDF-1.7 statement';

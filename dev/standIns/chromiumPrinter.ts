@@ -8,7 +8,12 @@ export function createChromiumPrinter(files: BrowserFiles): Printer {
     async printToPdf(html, paper, target) {
       const body = JSON.stringify({ html, paper });
       const response = await fetch('/preview/print', { method: 'POST', body });
-      if (!response.ok) throw new Error(await response.text());
+      if (!response.ok) {
+        // The app's own message cannot know that Chromium is missing.
+        const reason = await response.text();
+        alert(reason);
+        throw new Error(reason);
+      }
       await files.put(target, await response.blob());
     },
   };

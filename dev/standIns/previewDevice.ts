@@ -2,9 +2,9 @@ import type { Device } from '@/core/interfaces/Device';
 import { expoClipboard } from '@/infrastructure/device/clipboard';
 import { expoCrypto } from '@/infrastructure/device/crypto';
 import { openDatabase } from '@/infrastructure/device/sqlite';
-import { phoneSystem } from '@/infrastructure/device/system';
 
 import { BrowserFiles } from './BrowserFiles';
+import { browserSystem } from './browserSystem';
 import { createCanvasImages } from './canvasImages';
 import { createChromiumPrinter } from './chromiumPrinter';
 import { createDownloads } from './downloads';
@@ -30,6 +30,6 @@ export async function createPreviewDevice(): Promise<Device> {
     recognizer: createTesseractRecognizer(),
     security: passcodePrompt,
     sharing: createDownloads(files),
-    system: phoneSystem,
+    system: browserSystem,
   };
 }

@@ -12,7 +12,7 @@ export interface Question {
   isDestructive?: boolean;
 }
 
-export type Answer = 'yes' | 'no' | 'dismissed';
+type Answer = 'yes' | 'no' | 'dismissed';
 
 export interface CaseFilter {
   query: string;

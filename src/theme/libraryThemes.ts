@@ -2,7 +2,7 @@ import { DefaultTheme, type Theme } from 'expo-router/react-navigation';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 import { PALETTES, type Palette } from './palette';
-import { font } from './scales';
+import { font, textStyles } from './scales';
 
 function paperColours(palette: Palette, opposite: Palette): MD3Theme['colors'] {
   const { accent, onAccent, card, text, muted, tint } = palette;
@@ -57,9 +57,19 @@ function navigatorTheme(palette: Palette, dark: boolean): Theme {
 }
 
 // Each of Inter's weights is a family of its own, and Android drops a family given another weight.
-const fonts = configureFonts({
+const interFonts = configureFonts({
   config: { fontFamily: font.regular, fontWeight: 'normal', letterSpacing: 0 },
 });
+
+// The pickers and the notice bar use these variants, which would be smaller than the app's text.
+const fonts = {
+  ...interFonts,
+  bodyMedium: { ...interFonts.bodyMedium, ...textStyles.body },
+  bodySmall: { ...interFonts.bodySmall, ...textStyles.body },
+  labelLarge: { ...interFonts.labelLarge, ...textStyles.strong },
+  labelMedium: { ...interFonts.labelMedium, ...textStyles.strong },
+  titleSmall: { ...interFonts.titleSmall, ...textStyles.heading },
+};
 
 export const PAPER_THEMES: Record<'dark' | 'light', MD3Theme> = {
   dark: { ...MD3DarkTheme, fonts, colors: paperColours(PALETTES.dark, PALETTES.light) },

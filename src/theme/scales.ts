@@ -14,6 +14,8 @@ export const size = {
 
 export const FADE_MILLISECONDS = 180;
 
+export const FLOATING_SHADOW = '0 4px 12px rgba(0, 0, 0, 0.28)';
+
 export const font = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',

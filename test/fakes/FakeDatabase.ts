@@ -20,10 +20,11 @@ export class FakeDatabase implements SqlDriver {
   }
 
   async all(sql: string, params: SqlValue[] = []): Promise<SqlRow[]> {
-    const statement = this.database.prepare(sql, params);
-    const rows: SqlRow[] = [];
-    while (statement.step()) rows.push(statement.getAsObject());
-    statement.free();
-    return rows;
+    const [{ columns, values } = { columns: [], values: [] }] = this.database.exec(sql, params);
+    return values.map((cells) => {
+      const row: SqlRow = {};
+      columns.forEach((column, index) => (row[column] = cells[index]));
+      return row;
+    });
   }
 }

@@ -35,7 +35,10 @@ export async function createFakeDevice(locale: PhoneLocale) {
       }),
       measure: jest.fn(async () => ({ width: 1500, height: 2000 })),
     },
-    inbox: { take: jest.fn(async () => ({ files: [], texts: [] })) },
+    inbox: {
+      take: jest.fn(async () => ({ files: [], texts: [] })),
+      onShare: jest.fn(() => () => {}),
+    },
     notifications: new FakeNotifications(),
     pickers: {
       takePhoto: jest.fn(async () => ({ status: 'cancelled' })),

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { corner, FADE_MILLISECONDS, size, space } from '@/theme/scales';
+import { corner, FADE_MILLISECONDS, FLOATING_SHADOW, size, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
 import { Tappable } from './Tappable';
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     end: space.md,
     borderRadius: corner.round,
-    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.28)',
+    boxShadow: FLOATING_SHADOW,
   },
   button: {
     flexDirection: 'row',

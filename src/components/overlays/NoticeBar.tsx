@@ -1,7 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useUi } from '@/hooks/useRuntime';
 import { corner, size, space } from '@/theme/scales';
@@ -9,9 +10,12 @@ import { corner, size, space } from '@/theme/scales';
 const BASE_MILLISECONDS = 2500;
 const MILLISECONDS_A_CHARACTER = 80;
 
-/** Shows the latest notice for as long as it takes to read, above the buttons and the keyboard. */
+/** Shows the latest notice for as long as it takes to read, clear of buttons, sheets and keyboard. */
 export function NoticeBar(): ReactNode {
-  const notice = useUi((state) => state.notice);
+  // Under the lock it would be read aloud, and be gone before anyone saw it.
+  const notice = useUi((state) => (state.isLocked ? null : state.notice));
+  const isSheetOpen = useUi((state) => state.openOverlays > 0);
+  const { top } = useSafeAreaInsets();
   const dismiss = useUi((state) => state.dismissNotice);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
 
@@ -24,6 +28,9 @@ export function NoticeBar(): ReactNode {
   }, [notice, dismiss]);
 
   if (!notice) return null;
+  const place: ViewStyle = isSheetOpen
+    ? { top, bottom: 'auto' }
+    : { bottom: keyboardHeight + size.floatingButton + space.md };
   return (
     <Snackbar
       visible
@@ -31,7 +38,7 @@ export function NoticeBar(): ReactNode {
       onDismiss={dismiss}
       onIconPress={dismiss}
       iconAccessibilityLabel="Hide this notice"
-      wrapperStyle={[styles.place, { bottom: keyboardHeight + size.floatingButton + space.md }]}
+      wrapperStyle={[styles.wrapper, place]}
       style={styles.bar}
     >
       {notice.text}
@@ -40,6 +47,6 @@ export function NoticeBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  place: { alignSelf: 'center', maxWidth: size.readable },
+  wrapper: { alignSelf: 'center', maxWidth: size.readable },
   bar: { marginHorizontal: space.md, borderRadius: corner.field },
 });

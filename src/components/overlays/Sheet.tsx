@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,8 @@ import { usePalette } from '@/theme/usePalette';
 
 import { ButtonRow } from '../controls/ButtonRow';
 import { Text } from '../ui/Text';
+
+const CLOSING_DRAG = 64;
 
 interface Props {
   title: string;
@@ -29,6 +32,13 @@ export function Sheet({ title, onClose, isTall = false, footer, children }: Prop
   useEffect(() => translateY.set(withTiming(0, { duration: FADE_MILLISECONDS })), [translateY]);
   useOverlay();
 
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => translateY.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) =>
+      translationY > CLOSING_DRAG ? onClose() : translateY.set(withTiming(0)),
+    );
+
   return (
     <Portal>
       <Modal
@@ -46,10 +56,14 @@ export function Sheet({ title, onClose, isTall = false, footer, children }: Prop
             { backgroundColor: palette.card, paddingBottom, transform: [{ translateY }] },
           ]}
         >
-          <View style={[styles.handle, { backgroundColor: palette.outline }]} />
-          <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false}>
+              <View style={[styles.handle, { backgroundColor: palette.outline }]} />
+              <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+            </View>
+          </GestureDetector>
           {isTall ? children : <ScrollView>{children}</ScrollView>}
           {footer && (
             <View style={styles.footer}>
@@ -80,5 +94,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
   },
   footer: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  title: { flexShrink: 0, margin: space.md, marginBottom: space.sm },
+  title: { margin: space.md, marginBottom: space.sm },
 });

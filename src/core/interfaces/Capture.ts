@@ -31,4 +31,6 @@ export interface Delivery {
 export interface Inbox {
   /** Hands over, once, what other apps shared and any photo taken while the app was killed. */
   take(): Promise<Delivery>;
+  /** For a share that arrives while the app is in view. Gives a function to stop listening. */
+  onShare(listener: () => void): () => void;
 }

@@ -93,7 +93,6 @@ export function describePayment({
   paymentMethod,
   cardLastFour,
 }: Pick<Case, 'paymentMethod' | 'cardLastFour'>): string | null {
-  if (!paymentMethod) return null;
-  const label = PAYMENT_METHOD_LABELS[paymentMethod];
-  return cardLastFour ? `${label} ending ${cardLastFour}` : label;
+  const method = paymentMethod && PAYMENT_METHOD_LABELS[paymentMethod];
+  return cardLastFour ? `${method ?? 'Card'} ending ${cardLastFour}` : method;
 }

@@ -1,5 +1,5 @@
-import { fold, searchWords } from '../search/fold';
 import { CURRENCIES, type Currency } from './currencies';
+import { fold, searchWords } from '../search/fold';
 
 const WIDELY_USED = ['USD', 'EUR', 'GBP'];
 

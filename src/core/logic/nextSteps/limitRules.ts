@@ -2,7 +2,7 @@ import type { CaseType, PaymentMethod } from '@/core/models/Case';
 import type { Region } from '@/core/models/Settings';
 
 /** A date of the case, or each of its charges in turn. */
-export type StartEvent =
+type StartEvent =
   'eachCharge' | 'paidOn' | 'deliveredOn' | 'expectedOn' | 'complainedOn' | 'finalResponseOn';
 
 export interface Period {

@@ -25,3 +25,10 @@ export function proofChecklist(type: CaseType, links: readonly ProofLink[]): Che
     evidenceIds: links.filter((link) => link.item === item).map((link) => link.evidenceId),
   }));
 }
+
+const MET_BY_A_RECEIPT: readonly ProofItem[] = ['receipt', 'invoice', 'order', 'proofOfPayment'];
+
+/** The item that a case's receipt meets, if its checklist has one. */
+export function itemMetByReceipt(type: CaseType): ProofItem | undefined {
+  return USUALLY_ASKED_FOR[type].find((item) => MET_BY_A_RECEIPT.includes(item));
+}

@@ -1,5 +1,5 @@
-import { shorten } from '../text/wording';
 import { fold } from './fold';
+import { shorten } from '../text/wording';
 
 export interface ExcerptWord {
   text: string;

@@ -1,6 +1,8 @@
 import type { Records } from '@/core/interfaces/Storage';
 import { nowInstant } from '@/core/logic/dates/days';
+import { itemMetByReceipt } from '@/core/logic/nextSteps/proofChecklist';
 import type { Case } from '@/core/models/Case';
+import type { Evidence } from '@/core/models/Evidence';
 
 import { insertEvidence } from '../evidence/insertEvidence';
 import { fileEvidence } from '../evidence/newEvidence';
@@ -62,15 +64,16 @@ export async function createCase(
   }
 
   const photo = fileEvidence(services, claim.id, receipt.file);
+  const item: Evidence = {
+    ...photo,
+    kind: 'receipt',
+    date: receipt.reading.date ?? photo.date,
+    ocrText: receipt.text,
+    ocrState: receipt.text === null ? 'failed' : 'done',
+  };
   await writeWithFile(services, receipt.file, photo.filePath, async (records) => {
     await insertCase(services, records, claim);
-    return insertEvidence(services, records, {
-      ...photo,
-      kind: 'receipt',
-      date: receipt.reading.date ?? photo.date,
-      ocrText: receipt.text,
-      ocrState: receipt.text === null ? 'failed' : 'done',
-    });
+    return insertEvidence(services, records, item, itemMetByReceipt(claim.type));
   });
   return claim;
 }

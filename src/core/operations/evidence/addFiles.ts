@@ -39,7 +39,9 @@ export async function addFiles(
       outcomes.push(await addFile(services, target, file));
     } catch (fault) {
       services.device.system.logFault(fault);
-      outcomes.push(refuse(`${nameOf(file)} could not be saved. Check that the phone has space.`));
+      outcomes.push(
+        refuse(`${nameOf(file)} could not be read or saved. The phone may be out of space.`),
+      );
     }
   }
   startOcr(services);

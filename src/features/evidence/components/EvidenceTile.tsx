@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { Tappable } from '@/components/controls/Tappable';
 import { Card } from '@/components/ui/Card';
@@ -48,6 +49,7 @@ export function EvidenceTile({ item }: { item: Evidence }): ReactNode {
         style={styles.fill}
       >
         <Thumbnail item={item} />
+        <Divider />
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={1}>
             {evidenceTitle(item)}

@@ -7,7 +7,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { Card } from '@/components/ui/Card';
-import { space } from '@/theme/scales';
+import { FLOATING_SHADOW, space } from '@/theme/scales';
 
 // Enough to read a long screenshot, which starts as a thin strip.
 const MAX_SCALE = 16;
@@ -67,5 +67,10 @@ export function Zoomable({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   content: { flex: 1, pointerEvents: 'none' },
-  buttons: { position: 'absolute', alignSelf: 'center', flexDirection: 'row' },
+  buttons: {
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    boxShadow: FLOATING_SHADOW,
+  },
 });

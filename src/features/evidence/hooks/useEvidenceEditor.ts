@@ -15,7 +15,7 @@ const schema = z.object({
   ocrText: typedText(shape.ocrText.unwrap()),
 });
 
-type EvidenceEditor = Editor<z.input<typeof schema>, z.output<typeof schema>>;
+export type EvidenceEditor = Editor<z.input<typeof schema>, z.output<typeof schema>>;
 
 export function useEvidenceEditor({ id, kind, caption, date, ocrText }: Evidence): EvidenceEditor {
   const services = useServices();

@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
-import { ButtonRow } from '@/components/controls/ButtonRow';
 import { choicesOf } from '@/components/controls/choices';
 import { DeleteButton } from '@/components/controls/DeleteButton';
 import { ChoiceField } from '@/components/form/ChoiceField';
@@ -23,21 +21,18 @@ import {
 } from '@/core/models/Evidence';
 import { deleteEvidence } from '@/core/operations/evidence/deleteEvidence';
 import { findEvidence } from '@/core/operations/evidence/readEvidence';
-import { useCopy } from '@/hooks/useCopy';
 import { useQuery } from '@/hooks/useQuery';
 import { useNow, useServices } from '@/hooks/useRuntime';
 
 import { EvidencePreview } from '../components/EvidencePreview';
 import { FoundDetails } from '../components/FoundDetails';
-import { OcrStatus } from '../components/OcrStatus';
-import { RetryOcrButton } from '../components/RetryOcrButton';
+import { RecognizedText } from '../components/RecognizedText';
 import { ShareEvidenceButton } from '../components/ShareEvidenceButton';
 import { useEvidenceEditor } from '../hooks/useEvidenceEditor';
 
 function EvidenceDetail({ item }: { item: Evidence }): ReactNode {
   const services = useServices();
   const now = useNow();
-  const copy = useCopy();
   const { form, save, finish } = useEvidenceEditor(item);
   const { control } = form;
 
@@ -70,30 +65,7 @@ function EvidenceDetail({ item }: { item: Evidence }): ReactNode {
         />
         <DayField control={control} name="date" label="Date" />
       </FieldPair>
-      {isImage(item) && (
-        <View>
-          <TextField
-            control={control}
-            name="ocrText"
-            label="Text in the image"
-            hint={item.ocrCorrected ? 'Corrected by you. Reports say so.' : undefined}
-            lines={item.ocrText ? 8 : 3}
-            autoCorrect={false}
-          />
-          <ButtonRow>
-            <OcrStatus item={item} />
-            <RetryOcrButton item={item} />
-            {item.ocrText ? (
-              <Button
-                look="text"
-                icon="content-copy"
-                label="Copy text"
-                onPress={() => copy(form.getValues('ocrText'))}
-              />
-            ) : null}
-          </ButtonRow>
-        </View>
-      )}
+      {isImage(item) && <RecognizedText item={item} form={form} />}
       <HashCard
         title="SHA-256 of the original"
         sha256={item.sha256}

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
-import { useAction } from '@/hooks/useAction';
 import { useServices, useUi } from '@/hooks/useRuntime';
 import { routes } from '@/navigation/routes';
 
@@ -9,22 +8,28 @@ import { routes } from '@/navigation/routes';
 export function useIncomingShares(): void {
   const { inbox, system } = useServices().device;
   const receive = useUi((state) => state.receive);
+  const notify = useUi((state) => state.notify);
   const isLocked = useUi((state) => state.isLocked);
   const isWaiting = useUi((state) => state.delivery !== null);
   const hasAsked = useRef(false);
 
-  const collect = useAction('What was shared could not be opened.', async () => {
-    const delivery = await inbox.take();
-    if (delivery.files.length + delivery.texts.length > 0) receive(delivery);
-  });
-  const onArrival = useEffectEvent(() => collect.run());
-
   useEffect(() => {
-    onArrival();
-    return system.onPresenceChange((presence) => {
-      if (presence === 'foreground') onArrival();
-    });
-  }, [system]);
+    const collect = async (): Promise<void> => {
+      try {
+        const delivery = await inbox.take();
+        if (delivery.files.length + delivery.texts.length > 0) receive(delivery);
+      } catch (fault) {
+        system.logFault(fault);
+        notify('What was shared could not be opened.');
+      }
+    };
+    void collect();
+    const stops = [
+      inbox.onShare(collect),
+      system.onPresenceChange((presence) => presence === 'foreground' && collect()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [inbox, system, receive, notify]);
 
   useEffect(() => {
     if (isLocked) return;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { choicesOf } from '@/components/controls/choices';
 import { LinkRow } from '@/components/controls/LinkRow';
@@ -14,6 +15,12 @@ import { useServices } from '@/hooks/useRuntime';
 
 const REGIONS = choicesOf(settingsSchema.shape.region.options, REGION_LABELS);
 
+// Android 14 and later start with exact alarms denied.
+const LATE_REMINDERS = Platform.select({
+  android:
+    'If reminders come late, allow “Alarms & reminders” for Claimfolio in the phone’s settings.',
+});
+
 export function DefaultsSection({ settings }: { settings: Settings }): ReactNode {
   const services = useServices();
   const currencyPicker = useDisclosure();
@@ -24,7 +31,7 @@ export function DefaultsSection({ settings }: { settings: Settings }): ReactNode
   ).run;
 
   return (
-    <Section title="Defaults">
+    <Section title="Defaults" footnote={LATE_REMINDERS}>
       <LinkRow
         icon="cash-multiple"
         title="Default currency"

@@ -1,8 +1,10 @@
 // The library's "resolved" payloads and its hook download shared links, so neither is used.
 import { clearSharedPayloads, getSharedPayloads, type SharePayload } from 'expo-sharing';
+import { Linking } from 'react-native';
 
 import type { Delivery, Inbox, PickedFile } from '@/core/interfaces/Capture';
 import { createQueue } from '@/core/logic/queue';
+import { isShareLink } from '@/core/logic/shareLink';
 
 import { takeStrandedPhotos } from './imagePicker';
 import { receiveSharedFile } from './sharedFile';
@@ -34,4 +36,12 @@ async function takeEverything(): Promise<Delivery> {
 // A share both opens a link and brings the app forward, so two calls can overlap.
 const enqueue = createQueue();
 
-export const phoneInbox: Inbox = { take: () => enqueue(takeEverything) };
+export const phoneInbox: Inbox = {
+  take: () => enqueue(takeEverything),
+  onShare(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      if (isShareLink(url)) listener();
+    });
+    return () => subscription.remove();
+  },
+};

@@ -2,8 +2,8 @@ import { isExists } from 'date-fns/isExists';
 
 import type { Day } from '@/core/models/fields';
 
-import { fold } from '../../search/fold';
 import { monthNamed } from './dateWords';
+import { fold } from '../../search/fold';
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 

@@ -1,5 +1,5 @@
-import { currencyDigits } from '../../money/currencies';
 import { signBeside } from './currencySigns';
+import { currencyDigits } from '../../money/currencies';
 
 /** A number as it is printed in a row. */
 export interface Figure {

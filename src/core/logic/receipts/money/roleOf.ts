@@ -1,5 +1,5 @@
-import { fold } from '../../search/fold';
 import * as words from './amountWords';
+import { fold } from '../../search/fold';
 
 export type Role =
   | 'finalTotal'

@@ -1,16 +1,10 @@
 import { INCIDENT_DATE_LABELS } from '@/core/logic/cases/caseDates';
 import { formatLongDay } from '@/core/logic/dates/formatDate';
-import { CASE_TYPE_LABELS, PAYMENT_METHOD_LABELS } from '@/core/models/Case';
+import { CASE_TYPE_LABELS, describePayment } from '@/core/models/Case';
 
 import type { ReportContents } from '../contents';
 import { passage } from './blocks';
 import { html, type Html } from './html';
-
-/** "Credit card ending 0000" */
-function paidBy({ paymentMethod, cardLastFour }: ReportContents['case']): string | null {
-  const method = paymentMethod && PAYMENT_METHOD_LABELS[paymentMethod];
-  return cardLastFour ? `${method ?? 'Card'} ending ${cardLastFour}` : method;
-}
 
 function fact(label: string, value: string | null): Html | null {
   if (!value) return null;
@@ -30,7 +24,7 @@ export function factsHtml({ sender, case: claim }: ReportContents): Html {
   const right = [
     fact('Company', claim.company),
     fact('Reference', claim.reference),
-    fact('Paid by', paidBy(claim)),
+    fact('Paid by', describePayment(claim)),
   ];
   return html`<div class="facts">
     <table>

@@ -1,5 +1,6 @@
 import { getPendingResultAsync } from 'expo-image-picker';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import { Linking } from 'react-native';
 
 import { copyAsync, provided } from '../../__tests__/support/legacyFileSystem';
 import { emptyFolder, putFile, runOn, textAt } from '../../__tests__/support/phone';
@@ -166,5 +167,20 @@ describe('the inbox on Android', () => {
     await Promise.allSettled([phoneInbox.take()]);
 
     expect(await takeContents()).toEqual(['%PDF']);
+  });
+});
+
+describe('a link that arrives while the app is in view', () => {
+  it.each([
+    ['claimfolio://expo-sharing', 1],
+    ['claimfolio://settings', 0],
+  ])('%s counts as %i shares', (url, shares) => {
+    const listen = jest.spyOn(Linking, 'addEventListener');
+    const onShare = jest.fn();
+    phoneInbox.onShare(onShare);
+
+    listen.mock.lastCall[1]({ url });
+
+    expect(onShare).toHaveBeenCalledTimes(shares);
   });
 });

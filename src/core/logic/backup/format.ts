@@ -18,10 +18,20 @@ export const SCHEMA_VERSION = 1;
 export const BACKUP_MIME_TYPE = 'application/json';
 
 /** Divisible by three, so that only a file's last chunk ends in base64 padding. */
-export const CHUNK_BYTES = 768 * 1024;
+export const CHUNK_BYTES = 1.5 * MEGABYTE;
 export const MAX_RECORD_BYTES = 4 * MEGABYTE;
 /** A file is hashed in one piece, so it has to fit in memory. */
 export const MAX_HELD_FILE_BYTES = 256 * MEGABYTE;
+
+// zod's own check makes two more passes, with regular expressions, over every byte of every file.
+function isBase64(text: string): boolean {
+  try {
+    atob(text);
+    return text.length % 4 === 0;
+  } catch {
+    return false;
+  }
+}
 
 const backupSettingsSchema = settingsSchema.omit({ lockEnabled: true, lastBackupAt: true });
 
@@ -43,7 +53,7 @@ export const backupRecordSchema = z.discriminatedUnion('table', [
   ...rowRecordSchema.options,
   z.object({
     table: z.literal('fileChunks'),
-    row: z.object({ ownerId: idSchema, base64: z.base64() }),
+    row: z.object({ ownerId: idSchema, base64: z.string().refine(isBase64) }),
   }),
 ]);
 

@@ -52,7 +52,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
           pathGroups: [
             { pattern: '@/**', group: 'internal' },
             { pattern: 'test/**', group: 'internal' },

@@ -4,7 +4,7 @@ import { expect, test } from './support/test';
 import type { User } from './support/User';
 
 async function enterPasscode(page: Page, user: User) {
-  await page.getByLabel(/^Passcode/).fill('1234');
+  await page.getByRole('textbox', { name: 'Passcode' }).fill('1234');
   await user.taps('Confirm');
 }
 

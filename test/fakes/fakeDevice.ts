@@ -5,6 +5,7 @@ import type { PhoneLocale } from '@/core/interfaces/System';
 
 import { sha256Of } from '../builders';
 import { DAMAGED_JPEG, textShownIn } from '../sampleFiles';
+
 import { FakeDatabase } from './FakeDatabase';
 import { FakeFiles } from './FakeFiles';
 import { FakeNotifications } from './FakeNotifications';

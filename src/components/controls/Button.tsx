@@ -5,10 +5,11 @@ import type { Ink } from '@/theme/palette';
 import { corner, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
-import { Tappable } from './Tappable';
 import { Icon, type IconName } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
+
+import { Tappable } from './Tappable';
 
 interface Props {
   label: string;

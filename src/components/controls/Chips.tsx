@@ -4,9 +4,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { corner, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
+import { Text } from '../ui/Text';
+
 import type { Choice } from './choices';
 import { Tappable } from './Tappable';
-import { Text } from '../ui/Text';
 
 interface Props<Value extends string> {
   label: string;

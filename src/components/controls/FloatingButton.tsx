@@ -6,10 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, FADE_MILLISECONDS, FLOATING_SHADOW, size, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
-import { Tappable } from './Tappable';
 import { Icon } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
+
+import { Tappable } from './Tappable';
 
 const MAX_WORD_WIDTH = 240;
 

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import type { Ink } from '@/theme/palette';
 import { corner } from '@/theme/scales';
 
-import { Tappable } from './Tappable';
 import { Icon, type IconName } from '../ui/Icon';
+
+import { Tappable } from './Tappable';
 
 interface Props {
   icon: IconName;

@@ -5,8 +5,9 @@ import { MAX_QUERY_LENGTH } from '@/core/logic/search/fold';
 import { corner, size, space, textStyles } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
-import { IconButton } from './IconButton';
 import { Icon } from '../ui/Icon';
+
+import { IconButton } from './IconButton';
 
 interface Props {
   label: string;

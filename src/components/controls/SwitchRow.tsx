@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import type { ToggleProps } from './CheckRow';
 import { Row } from '../layout/Row';
+
+import type { ToggleProps } from './CheckRow';
 
 /** The whole row is the control, so the switch inside it only shows the state. */
 export function SwitchRow({ title, detail, isOn, onChange }: ToggleProps): ReactNode {

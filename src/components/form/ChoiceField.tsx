@@ -3,10 +3,11 @@ import { useController, type FieldValues } from 'react-hook-form';
 
 import { useDisclosure } from '@/hooks/useDisclosure';
 
-import { FieldFrame, type FieldProps } from './FieldFrame';
-import { PickerFace } from './PickerFace';
 import type { Choice } from '../controls/choices';
 import { ChoiceSheet } from '../overlays/ChoiceSheet';
+
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { PickerFace } from './PickerFace';
 
 export function ChoiceField<Typed extends FieldValues, Values>({
   choices,

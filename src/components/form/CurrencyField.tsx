@@ -4,9 +4,10 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFeedback } from '@/hooks/useFeedback';
 
+import { CurrencySheet } from '../overlays/CurrencySheet';
+
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { PickerFace } from './PickerFace';
-import { CurrencySheet } from '../overlays/CurrencySheet';
 
 export function CurrencyField<Typed extends FieldValues, Values>({
   fixedBecause,

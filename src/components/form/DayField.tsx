@@ -5,10 +5,11 @@ import { formatDay } from '@/core/logic/dates/formatDate';
 import type { Day } from '@/core/models/fields';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
-import { FieldFrame, type FieldProps } from './FieldFrame';
-import { PickerFace } from './PickerFace';
 import { IconButton } from '../controls/IconButton';
 import { DayPicker } from '../overlays/DayPicker';
+
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { PickerFace } from './PickerFace';
 
 export function DayField<Typed extends FieldValues, Values>({
   isOptional = false,

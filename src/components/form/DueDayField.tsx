@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/scales';
 
+import { QuickDays } from '../controls/QuickDays';
+
 import { DayField } from './DayField';
 import type { FieldProps } from './FieldFrame';
-import { QuickDays } from '../controls/QuickDays';
 
 /** An optional day in the near future, with the usual ones a tap away. */
 export function DueDayField<Typed extends FieldValues, Values>(

@@ -3,9 +3,10 @@ import { useController, type FieldValues } from 'react-hook-form';
 
 import { useDisclosure } from '@/hooks/useDisclosure';
 
+import { TimePicker } from '../overlays/TimePicker';
+
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { PickerFace } from './PickerFace';
-import { TimePicker } from '../overlays/TimePicker';
 
 export function TimeField<Typed extends FieldValues, Values>({
   label,

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 
 import { routes } from '@/navigation/routes';
 
-import { Screen } from './Screen';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../ui/EmptyState';
+
+import { Screen } from './Screen';
 
 /** For a link or a notification that leads to something that is not there. */
 export function GoneScreen({ thing = 'page' }: { thing?: string }): ReactNode {

@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
-import { TopBar, type TopBarProps } from './TopBar';
 import { ButtonRow } from '../controls/ButtonRow';
+
+import { TopBar, type TopBarProps } from './TopBar';
 
 interface Props extends TopBarProps {
   /** Buttons that stay at the bottom, above the keyboard. */

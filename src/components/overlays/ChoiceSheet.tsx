@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Sheet } from './Sheet';
 import type { Choice } from '../controls/choices';
 import { RadioRow } from '../controls/RadioRow';
+
+import { Sheet } from './Sheet';
 
 export interface PickerProps<Value> {
   title: string;

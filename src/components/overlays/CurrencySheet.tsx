@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { findCurrencies } from '@/core/logic/money/findCurrencies';
 import { space } from '@/theme/scales';
 
-import type { PickerProps } from './ChoiceSheet';
-import { Sheet } from './Sheet';
 import { RadioRow } from '../controls/RadioRow';
 import { SearchBox } from '../controls/SearchBox';
 import { Row } from '../layout/Row';
+
+import type { PickerProps } from './ChoiceSheet';
+import { Sheet } from './Sheet';
 
 export function CurrencySheet({ title, value, onChange, onClose }: PickerProps<string>): ReactNode {
   const [query, setQuery] = useState('');

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Sheet } from './Sheet';
 import { Row } from '../layout/Row';
 import { Icon, type IconName } from '../ui/Icon';
+
+import { Sheet } from './Sheet';
 
 export interface MenuItem {
   icon: IconName;

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 
 import type { RunningJob } from '@/hooks/useLongJob';
 
-import { Dialog } from './Dialog';
 import { Button } from '../controls/Button';
 import { Meter } from '../ui/Meter';
+
+import { Dialog } from './Dialog';
 
 export function ProgressDialog({ job }: { job: RunningJob | null }): ReactNode {
   if (!job) return null;

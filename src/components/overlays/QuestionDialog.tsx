@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 
 import { useUi } from '@/hooks/useRuntime';
 
-import { Dialog } from './Dialog';
 import { Button } from '../controls/Button';
 import { Text } from '../ui/Text';
+
+import { Dialog } from './Dialog';
 
 /** Shows the question that is being asked, whichever screen asked it. */
 export function QuestionDialog(): ReactNode {

@@ -5,9 +5,10 @@ import { formatHash } from '@/core/logic/text/wording';
 import { useCopy } from '@/hooks/useCopy';
 import { space } from '@/theme/scales';
 
+import { IconButton } from '../controls/IconButton';
+
 import { Card } from './Card';
 import { Text } from './Text';
-import { IconButton } from '../controls/IconButton';
 
 interface Props {
   title: string;

@@ -7,11 +7,12 @@ export interface Services {
   device: Device;
   storage: Storage;
   /** Work of which only one piece may run at a time. */
-  queues: Record<'images' | 'recognizer' | 'ocrBacklog' | 'notifications', Queue>;
+  queues: Record<'storedFiles' | 'images' | 'recognizer' | 'ocrBacklog' | 'notifications', Queue>;
 }
 
 export function createServices(device: Device, storage: Storage): Services {
   const queues = {
+    storedFiles: createQueue(),
     images: createQueue(),
     recognizer: createQueue(),
     ocrBacklog: createQueue(),

@@ -1,10 +1,11 @@
 import type { Case } from '@/core/models/Case';
 
-import { deadlineProblem } from './caseDates';
 import { formatDay } from '../dates/formatDate';
 import { formatMoney } from '../money/formatMoney';
 import { parseAmount } from '../money/parseAmount';
 import type { ReceiptReading } from '../receipts/readReceipt';
+
+import { deadlineProblem } from './caseDates';
 
 export interface FoundDetail {
   name: 'Company' | 'Amount' | 'Date' | 'Reference';

@@ -5,11 +5,12 @@ import type { MoneyEntry } from '@/core/models/MoneyEntry';
 import type { Settings } from '@/core/models/Settings';
 import type { SupportPromise } from '@/core/models/SupportPromise';
 
+import { formatLongDay } from '../dates/formatDate';
+import { listInWords } from '../text/wording';
+
 import { gap } from './gaps';
 import { moneyValues } from './moneyValues';
 import { replyDateFrom } from './replyDate';
-import { formatLongDay } from '../dates/formatDate';
-import { listInWords } from '../text/wording';
 
 interface LetterFacts {
   claim: Case;

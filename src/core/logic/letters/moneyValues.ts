@@ -1,12 +1,13 @@
 import { describePayment, type Case } from '@/core/models/Case';
 import type { MoneyEntry } from '@/core/models/MoneyEntry';
 
-import { gap } from './gaps';
 import { paymentDate } from '../cases/caseDates';
 import { formatLongDay } from '../dates/formatDate';
 import { balanceOf } from '../money/balance';
 import { allCharges, type Charge } from '../money/charges';
 import { formatMoney } from '../money/formatMoney';
+
+import { gap } from './gaps';
 
 /** The placeholders about money. They keep what was paid apart from what is asked for. */
 export function moneyValues(

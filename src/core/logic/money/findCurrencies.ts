@@ -1,5 +1,6 @@
-import { CURRENCIES, type Currency } from './currencies';
 import { fold, searchWords } from '../search/fold';
+
+import { CURRENCIES, type Currency } from './currencies';
 
 const WIDELY_USED = ['USD', 'EUR', 'GBP'];
 

@@ -2,6 +2,7 @@ import type { PhoneLocale } from '@/core/interfaces/System';
 import { MAX_AMOUNT_MINOR } from '@/core/models/fields';
 
 import { refuse, type Refusal } from '../refusal';
+
 import { currencyDigits } from './currencies';
 import { formatFigure, formatMoney } from './formatMoney';
 

@@ -3,11 +3,12 @@ import type { Day } from '@/core/models/fields';
 import type { MoneyEntry } from '@/core/models/MoneyEntry';
 import type { Region } from '@/core/models/Settings';
 
-import { LIMIT_RULES, type LimitRule, type Period } from './limitRules';
 import { dayOf, daysBetween, plusDays, plusMonths } from '../dates/days';
 import { formatDay } from '../dates/formatDate';
 import { allCharges } from '../money/charges';
 import { countOf } from '../text/wording';
+
+import { LIMIT_RULES, type LimitRule, type Period } from './limitRules';
 
 // The order in which limits are listed.
 const STATES = ['open', 'wait', 'undated', 'needsDate', 'mayHavePassed', 'passed'] as const;

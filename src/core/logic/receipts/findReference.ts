@@ -1,8 +1,9 @@
+import { fold } from '../search/fold';
+
 import { best } from './best';
 import { datesIn } from './date/printedDates';
 import { headingOf, type Row } from './rows';
 import { wordList } from './wordList';
-import { fold } from '../search/fold';
 
 const ORDER = wordList({
   en: 'order, booking, reservation, confirmation',

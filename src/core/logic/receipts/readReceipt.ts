@@ -2,6 +2,7 @@ import type { PhoneLocale } from '@/core/interfaces/System';
 import type { Day } from '@/core/models/fields';
 
 import { isCurrency } from '../money/currencies';
+
 import { findDate } from './date/findDate';
 import { usualOrder } from './date/usualOrder';
 import { findCountry } from './findCountry';

@@ -4,12 +4,13 @@ import { TEMPLATE_NAMES } from '@/core/models/Message';
 import type { SupportPromise } from '@/core/models/SupportPromise';
 import type { TimelineEvent } from '@/core/models/TimelineEvent';
 
+import { shorten } from '../text/wording';
+
 import type { ReportChoices } from './choices';
 import { earliestFirst } from './earliestFirst';
 import type { Exhibit } from './exhibits';
 import type { ReportSource } from './ReportSource';
 import { LINE_LABELS, statementOf } from './statement';
-import { shorten } from '../text/wording';
 
 // The table of promises has each one in full.
 const MAX_PROMISE_LENGTH = 140;

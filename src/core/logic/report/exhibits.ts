@@ -1,10 +1,11 @@
 import { evidenceTitle, isImage, type Evidence } from '@/core/models/Evidence';
 import { PROOF_ITEM_LABELS } from '@/core/models/ProofLink';
 
+import { proofChecklist } from '../nextSteps/proofChecklist';
+
 import type { ReportChoices } from './choices';
 import { earliestFirst } from './earliestFirst';
 import type { ReportSource } from './ReportSource';
-import { proofChecklist } from '../nextSteps/proofChecklist';
 
 /** What a report says of one piece of evidence. */
 export interface Exhibit extends Pick<Evidence, 'kind' | 'date' | 'fileName' | 'sha256' | 'text'> {

@@ -1,5 +1,6 @@
-import { fold } from './fold';
 import { shorten } from '../text/wording';
+
+import { fold } from './fold';
 
 export interface ExcerptWord {
   text: string;

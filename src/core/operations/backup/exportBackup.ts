@@ -5,6 +5,7 @@ import type { Refusal } from '@/core/logic/refusal';
 
 import type { Cancelled, LongJob } from '../LongJob';
 import type { Services } from '../Services';
+
 import { inNewFolder } from './steps/inNewFolder';
 import { between, followJob } from './steps/progress';
 import { requireSpace } from './steps/requireSpace';

@@ -7,6 +7,7 @@ import type { Cancelled, LongJob } from '../LongJob';
 import { startOcr } from '../ocr/startOcr';
 import { reconcileNotifications } from '../reminders/reconcileNotifications';
 import type { Services } from '../Services';
+
 import { discardStagedBackup } from './discardStagedBackup';
 import type { StagedBackup } from './stageBackup';
 import { findFileFlaw } from './steps/hashChecks';

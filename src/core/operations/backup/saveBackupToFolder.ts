@@ -2,6 +2,7 @@ import { BACKUP_MIME_TYPE } from '@/core/logic/backup/format';
 import { nowInstant } from '@/core/logic/dates/days';
 
 import type { Services } from '../Services';
+
 import type { BackupFile } from './exportBackup';
 
 export async function saveBackupToFolder(

@@ -1,6 +1,7 @@
 import { BACKUP_MIME_TYPE } from '@/core/logic/backup/format';
 
 import type { Services } from '../Services';
+
 import type { BackupFile } from './exportBackup';
 
 /** The share sheet never says whether the file was kept, so this does not count as a save. */

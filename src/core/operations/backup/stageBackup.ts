@@ -7,6 +7,7 @@ import type { Instant } from '@/core/models/fields';
 
 import type { Cancelled, LongJob } from '../LongJob';
 import type { Services } from '../Services';
+
 import { findFileFlaw, findTextFlaw } from './steps/hashChecks';
 import { inNewFolder } from './steps/inNewFolder';
 import { between, followJob, type Advance } from './steps/progress';

@@ -1,3 +1,4 @@
+import type { AppPath } from '@/core/interfaces/FileStore';
 import type { Records } from '@/core/interfaces/Storage';
 import { nowInstant } from '@/core/logic/dates/days';
 import { itemMetByReceipt } from '@/core/logic/nextSteps/proofChecklist';
@@ -6,7 +7,7 @@ import type { Evidence } from '@/core/models/Evidence';
 
 import { insertEvidence } from '../evidence/insertEvidence';
 import { fileEvidence } from '../evidence/newEvidence';
-import { writeWithFile } from '../evidence/writeWithFile';
+import { writeWithFile } from '../files/writeWithFile';
 import type { DraftReceipt } from '../ocr/readDraftReceipt';
 import type { Services } from '../Services';
 import { logEvent } from '../timeline/logEvent';
@@ -71,7 +72,10 @@ export async function createCase(
     ocrText: receipt.text,
     ocrState: receipt.text === null ? 'failed' : 'done',
   };
-  await writeWithFile(services, receipt.file, photo.filePath, async (records) => {
+  // Copied and not moved, so that the draft is still there if Save has to be tried again.
+  const putAt = (path: AppPath): Promise<void> =>
+    services.device.files.copy(receipt.file.path, path);
+  await writeWithFile(services, { filePath: photo.filePath, putAt }, async (records) => {
     await insertCase(services, records, claim);
     return insertEvidence(services, records, item, itemMetByReceipt(claim.type));
   });

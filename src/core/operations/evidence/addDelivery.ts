@@ -2,6 +2,7 @@ import type { Delivery } from '@/core/interfaces/Capture';
 import { today } from '@/core/logic/dates/days';
 
 import type { Services } from '../Services';
+
 import { addFiles } from './addFiles';
 import { addText } from './addText';
 import type { AddOutcome } from './insertEvidence';

@@ -1,13 +1,15 @@
 import type { PickedFile } from '@/core/interfaces/Capture';
+import type { AppPath } from '@/core/interfaces/FileStore';
 import { refuse } from '@/core/logic/refusal';
 
 import { discardFiles } from '../files/discardFiles';
+import { writeWithFile } from '../files/writeWithFile';
 import { startOcr } from '../ocr/startOcr';
 import type { Services } from '../Services';
+
 import { insertEvidence, type AddOutcome, type EvidenceTarget } from './insertEvidence';
 import { fileEvidence } from './newEvidence';
 import { nameOf, stageFile } from './stageFile';
-import { writeWithFile } from './writeWithFile';
 
 async function addFile(
   services: Services,
@@ -18,8 +20,9 @@ async function addFile(
   if (file.status === 'refused') return file;
 
   const item = fileEvidence(services, caseId, file);
+  const putAt = (path: AppPath): Promise<void> => services.device.files.move(file.path, path);
   try {
-    return await writeWithFile(services, file, item.filePath, (records) =>
+    return await writeWithFile(services, { filePath: item.filePath, putAt }, (records) =>
       insertEvidence(services, records, item, proofItem),
     );
   } finally {

@@ -3,6 +3,7 @@ import { countOf } from '@/core/logic/text/wording';
 import { MAX_TEXT_LENGTH } from '@/core/models/Evidence';
 
 import type { Services } from '../Services';
+
 import { insertEvidence, type AddOutcome, type EvidenceTarget } from './insertEvidence';
 import { textEvidence, type TextFields } from './newEvidence';
 

@@ -5,8 +5,9 @@ import { evidenceTitle, hasFile, type Evidence } from '@/core/models/Evidence';
 import type { ProofItem } from '@/core/models/ProofLink';
 
 import type { Services } from '../Services';
-import { nameOf } from './stageFile';
 import { logEvent } from '../timeline/logEvent';
+
+import { nameOf } from './stageFile';
 
 /** Where new evidence goes: a case, and perhaps the item of its checklist that it meets. */
 export interface EvidenceTarget {

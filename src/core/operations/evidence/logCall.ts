@@ -4,6 +4,7 @@ import type { SupportPromise } from '@/core/models/SupportPromise';
 
 import { insertPromise } from '../promises/addPromise';
 import type { Services } from '../Services';
+
 import { insertEvidence, type EvidenceTarget } from './insertEvidence';
 import { textEvidence } from './newEvidence';
 

@@ -5,6 +5,7 @@ import { MAX_CAPTION_LENGTH, type Evidence, type FileEvidence } from '@/core/mod
 import { tidy } from '@/core/models/fields';
 
 import type { Services } from '../Services';
+
 import type { StagedFile } from './stageFile';
 
 export type TextFields = Pick<Evidence, 'kind' | 'caption' | 'date'> & { text: string };

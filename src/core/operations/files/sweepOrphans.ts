@@ -1,13 +1,10 @@
 import { FOLDERS, inDocuments } from '@/core/logic/paths';
 
 import type { Services } from '../Services';
+
 import { discardFiles } from './discardFiles';
 
-/**
- * Removes stored files that no row refers to. A file is stored before its row is written, so this
- * must not run while evidence or a report is being added.
- */
-export async function sweepOrphans(services: Services): Promise<void> {
+async function sweep(services: Services): Promise<void> {
   const { device, storage } = services;
   const filePaths = await storage.read(async (records) => [
     ...(await records.evidence.filePaths()),
@@ -22,4 +19,9 @@ export async function sweepOrphans(services: Services): Promise<void> {
 
   // An orphan's reduced copies must not outlive it, and the others are made again on demand.
   if (orphans.length > 0) await discardFiles(services, [FOLDERS.copies, ...orphans]);
+}
+
+/** Removes stored files that no row refers to. It waits for a file whose row is on its way. */
+export function sweepOrphans(services: Services): Promise<void> {
+  return services.queues.storedFiles(() => sweep(services));
 }

@@ -2,6 +2,7 @@ import { inDocuments } from '@/core/logic/paths';
 import { refuse, type Refusal } from '@/core/logic/refusal';
 
 import type { Services } from '../Services';
+
 import { copyUnderName } from './copyUnderName';
 
 /** Opens a stored PDF in the system's viewer. */

@@ -5,6 +5,7 @@ import { refuse, type Refusal } from '@/core/logic/refusal';
 import { stageFile, type StagedFile } from '../evidence/stageFile';
 import { discardFiles } from '../files/discardFiles';
 import type { Services } from '../Services';
+
 import { recognizeImage } from './recognizeImage';
 
 /** A photo that waits in the cache for the case that is being started from it. */

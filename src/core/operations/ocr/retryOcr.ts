@@ -1,4 +1,5 @@
 import type { Services } from '../Services';
+
 import { startOcr } from './startOcr';
 
 export async function retryOcr(services: Services, evidenceId: string): Promise<void> {

@@ -2,6 +2,7 @@ import { inDocuments } from '@/core/logic/paths';
 import { isImage, type Evidence } from '@/core/models/Evidence';
 
 import type { Services } from '../Services';
+
 import { recognizeImage } from './recognizeImage';
 
 const MAX_UNFINISHED_ATTEMPTS = 2;

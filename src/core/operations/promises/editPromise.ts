@@ -2,6 +2,7 @@ import type { SupportPromise } from '@/core/models/SupportPromise';
 
 import { touchCase } from '../cases/touchCase';
 import type { Services } from '../Services';
+
 import type { PromiseFields } from './addPromise';
 
 export function editPromise(

@@ -2,6 +2,7 @@ import type { Reminder } from '@/core/models/Reminder';
 
 import { touchCase } from '../cases/touchCase';
 import type { Services } from '../Services';
+
 import { reconcileNotifications } from './reconcileNotifications';
 
 export async function deleteReminder(services: Services, reminder: Reminder): Promise<void> {

@@ -2,6 +2,7 @@ import { offeredTime, type ReminderOffer } from '@/core/logic/reminders/offers';
 import type { Reminder } from '@/core/models/Reminder';
 
 import type { Services } from '../Services';
+
 import type { ReminderDraft } from './saveReminder';
 
 function isAboutSameThing(reminder: Reminder, offer: ReminderOffer): boolean {

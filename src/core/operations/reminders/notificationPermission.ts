@@ -1,6 +1,7 @@
 import type { NotificationPermission } from '@/core/interfaces/Notifications';
 
 import type { Services } from '../Services';
+
 import { reconcileNotifications } from './reconcileNotifications';
 
 /** While the system is asking the user, this waits for their answer. */

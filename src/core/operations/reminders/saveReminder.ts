@@ -4,8 +4,9 @@ import type { Reminder } from '@/core/models/Reminder';
 
 import { touchCase } from '../cases/touchCase';
 import type { Services } from '../Services';
-import { askForNotifications } from './notificationPermission';
 import { logEvent } from '../timeline/logEvent';
+
+import { askForNotifications } from './notificationPermission';
 
 export interface ReminderDraft extends Omit<Reminder, 'id' | 'notificationId' | 'done'> {
   /** Null for a new reminder. */

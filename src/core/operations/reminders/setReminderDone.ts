@@ -1,5 +1,6 @@
 import { touchCase } from '../cases/touchCase';
 import type { Services } from '../Services';
+
 import { reconcileNotifications } from './reconcileNotifications';
 
 export async function setReminderDone(

@@ -12,6 +12,7 @@ import type { Report } from '@/core/models/Report';
 
 import type { Cancelled, LongJob } from '../LongJob';
 import type { Services } from '../Services';
+
 import { prepareExhibits } from './steps/prepareExhibits';
 import { printPages } from './steps/printPages';
 import { readReportSource } from './steps/readReportSource';

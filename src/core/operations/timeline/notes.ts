@@ -3,6 +3,7 @@ import type { TimelineEvent } from '@/core/models/TimelineEvent';
 
 import { touchCase } from '../cases/touchCase';
 import type { Services } from '../Services';
+
 import { logEvent } from './logEvent';
 
 interface NoteFields {

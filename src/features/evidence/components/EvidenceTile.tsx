@@ -15,6 +15,7 @@ import { space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
 import { evidenceFacts } from '../evidenceFacts';
+
 import { EvidenceImage } from './EvidenceImage';
 import { OcrStatus } from './OcrStatus';
 import { RetryOcrButton } from './RetryOcrButton';

@@ -8,9 +8,10 @@ import type { Evidence } from '@/core/models/Evidence';
 import { useCopy } from '@/hooks/useCopy';
 import { space } from '@/theme/scales';
 
+import type { EvidenceEditor } from '../hooks/useEvidenceEditor';
+
 import { OcrStatus } from './OcrStatus';
 import { RetryOcrButton } from './RetryOcrButton';
-import type { EvidenceEditor } from '../hooks/useEvidenceEditor';
 
 interface Props {
   item: Evidence;

@@ -12,9 +12,10 @@ import { TEMPLATE_NAMES, type Message } from '@/core/models/Message';
 import { deleteMessage } from '@/core/operations/messages/deleteMessage';
 import { useNow, useServices } from '@/hooks/useRuntime';
 
+import { useMessageEditor } from '../hooks/useMessageEditor';
+
 import { EditableLetter } from './EditableLetter';
 import { LetterText } from './LetterText';
-import { useMessageEditor } from '../hooks/useMessageEditor';
 
 export function MessageEditor({ message }: { message: Message }): ReactNode {
   const services = useServices();

@@ -2,6 +2,7 @@ import { printToFileAsync } from 'expo-print';
 
 import { uriOf } from '../files/appFolders';
 import { expoPrinter } from '../printer';
+
 import { emptyAppFolders, putFile, runOn, textAt } from './support/phone';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));

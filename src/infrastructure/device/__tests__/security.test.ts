@@ -7,6 +7,7 @@ import {
 } from 'expo-screen-capture';
 
 import { expoSecurity } from '../security';
+
 import { runOn } from './support/phone';
 
 jest.mock('expo-local-authentication', () => ({

@@ -14,6 +14,7 @@ import { daySchema, type Day } from '@/core/models/fields';
 import { hasCode } from '../errorCode';
 import { expoFiles } from '../files/fileStore';
 import { phoneSystem } from '../system';
+
 import { adoptCopy } from './arrivals';
 
 // With no editing and the default quality, a library photo arrives byte for byte.

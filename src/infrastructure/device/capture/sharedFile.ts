@@ -7,6 +7,7 @@ import type { PickedFile } from '@/core/interfaces/Capture';
 
 import { expoFiles } from '../files/fileStore';
 import { phoneSystem } from '../system';
+
 import { newArrivalPath } from './arrivals';
 
 /**

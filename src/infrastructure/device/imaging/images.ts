@@ -7,8 +7,9 @@ import {
 
 import type { ImageTool } from '@/core/interfaces/Imaging';
 
-import { paintWhiteBehind } from './whiteBackground';
 import { moveIn, uriOf } from '../files/appFolders';
+
+import { paintWhiteBehind } from './whiteBackground';
 
 /** A decoded photo holds tens of megabytes of native memory, so it is let go of at once. */
 async function withRendered<Result>(

@@ -15,6 +15,7 @@ import { z } from 'zod';
 import type { Notifications, PlannedNotification } from '@/core/interfaces/Notifications';
 
 import { phoneSystem } from '../system';
+
 import { CHANNEL_ID, ensureChannel, permission, requestPermission } from './permission';
 
 // iOS gives a date trigger back as a count of seconds, so the time travels with the case's id.

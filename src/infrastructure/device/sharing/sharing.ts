@@ -6,8 +6,9 @@ import type { AppPath } from '@/core/interfaces/FileStore';
 import type { Sharing } from '@/core/interfaces/Sharing';
 
 import { hasCode } from '../errorCode';
-import { saveToFolder } from './saveToFolder';
 import { fileAt, uriOf } from '../files/appFolders';
+
+import { saveToFolder } from './saveToFolder';
 
 const PDF = 'application/pdf';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;

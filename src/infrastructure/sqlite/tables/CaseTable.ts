@@ -6,19 +6,26 @@ import { caseSummarySchema, type CaseSummary } from '@/core/models/CaseSummary';
 
 import { Table, type FlatRecord } from './Table';
 
+// The list comes back as one JSON text. Handing it over cell by cell costs more than the query.
 const SUMMARIES = `
-  SELECT cases.id, title, type, company, currency, deadline, status,
-    (SELECT COALESCE(cases.amountMinor + SUM(amountMinor), cases.amountMinor, SUM(amountMinor))
-      FROM moneyEntries WHERE caseId = cases.id AND kind = 'charge') AS chargedMinor,
-    (SELECT COALESCE(SUM(amountMinor), 0)
-      FROM moneyEntries WHERE caseId = cases.id AND kind = 'refund') AS refundedMinor,
-    (SELECT MIN(dueOn) FROM promises WHERE caseId = cases.id AND state = 'pending') AS promiseDueOn,
-    soonest.fireAt AS reminderAt,
-    soonest.label AS reminderLabel
+  SELECT json_group_array(json_object(
+    'id', cases.id, 'title', title, 'type', type, 'company', company,
+    'currency', currency, 'deadline', deadline, 'status', status,
+    'chargedMinor',
+      (SELECT COALESCE(cases.amountMinor + SUM(amountMinor), cases.amountMinor, SUM(amountMinor))
+      FROM moneyEntries WHERE caseId = cases.id AND kind = 'charge'),
+    'refundedMinor',
+      (SELECT COALESCE(SUM(amountMinor), 0)
+      FROM moneyEntries WHERE caseId = cases.id AND kind = 'refund'),
+    'promiseDueOn', (SELECT MIN(dueOn) FROM promises WHERE caseId = cases.id AND state = 'pending'),
+    'reminderAt', soonest.fireAt,
+    'reminderLabel', soonest.label
+  ) ORDER BY updatedAt DESC, cases.rowid DESC) AS summaries
   FROM cases
   LEFT JOIN reminders AS soonest ON soonest.rowid =
-    (SELECT rowid FROM reminders WHERE caseId = cases.id AND done = 0 ORDER BY fireAt LIMIT 1)
-  ORDER BY updatedAt DESC, cases.rowid DESC`;
+    (SELECT rowid FROM reminders WHERE caseId = cases.id AND done = 0 ORDER BY fireAt LIMIT 1)`;
+
+const summariesSchema = caseSummarySchema.array();
 
 const HOLDS_WORD = `(instr(folded, ?) OR EXISTS
   (SELECT 1 FROM evidence WHERE caseId = cases.id AND instr(evidence.folded, ?)))`;
@@ -29,8 +36,8 @@ export class CaseTable extends Table<Case> implements CaseRepository {
   }
 
   async summaries(): Promise<CaseSummary[]> {
-    const rows = await this.driver.all(SUMMARIES);
-    return rows.map((row) => caseSummarySchema.parse(row));
+    const [row] = await this.driver.all(SUMMARIES);
+    return summariesSchema.parse(JSON.parse(String(row?.summaries)));
   }
 
   idsMatching(words: readonly string[]): Promise<string[]> {

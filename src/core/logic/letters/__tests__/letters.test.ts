@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { caseSchema } from '@/core/models/Case';
 import { aCase, aMessage, aMoneyEntry, aPromise } from 'test/builders';

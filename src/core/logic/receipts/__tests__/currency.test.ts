@@ -1,4 +1,5 @@
 import { readReceipt } from '../readReceipt';
+
 import {
   AMERICAN,
   AUSTRALIAN,

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { readReceipt } from '../readReceipt';
+
 import { AMERICAN, BRITISH, JAPANESE } from './phones';
 
 function dateOf(text: string, phone = BRITISH) {

@@ -1,4 +1,5 @@
 import { readReceipt } from '../readReceipt';
+
 import { BRITISH } from './phones';
 
 function merchantOf(text: string) {

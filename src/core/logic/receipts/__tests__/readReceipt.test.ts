@@ -5,6 +5,7 @@ import { caseSchema } from '@/core/models/Case';
 import { currencyDigits } from '../../money/currencies';
 import { joinFacts } from '../../text/wording';
 import { readReceipt } from '../readReceipt';
+
 import { AMERICAN, BRITISH, GERMAN, JAPANESE, WITHOUT_REGION } from './phones';
 
 function detailsOf(text: string) {

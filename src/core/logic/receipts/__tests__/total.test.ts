@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { formatFigure, formatMoney } from '../../money/formatMoney';
 import { readReceipt } from '../readReceipt';
+
 import { AMERICAN, GERMAN, JAPANESE } from './phones';
 
 function totalOf(text: string, phone = GERMAN) {

@@ -2,6 +2,7 @@ import type { Day } from '@/core/models/fields';
 
 import { best } from '../best';
 import { headingOf, type Row } from '../rows';
+
 import { DATE, LATER_DATE, PURCHASE_DATE } from './dateWords';
 import { datesIn, type DateOrder, type PrintedDate } from './printedDates';
 

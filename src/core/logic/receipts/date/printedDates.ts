@@ -2,8 +2,9 @@ import { isExists } from 'date-fns/isExists';
 
 import type { Day } from '@/core/models/fields';
 
-import { monthNamed } from './dateWords';
 import { fold } from '../../search/fold';
+
+import { monthNamed } from './dateWords';
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 

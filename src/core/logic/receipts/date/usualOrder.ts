@@ -1,7 +1,8 @@
 import type { PhoneLocale } from '@/core/interfaces/System';
 
-import type { DateOrder } from './printedDates';
 import { countryOf } from '../money/currencySigns';
+
+import type { DateOrder } from './printedDates';
 
 const MONTH_FIRST_COUNTRIES = ['US', 'CA', 'PH', 'PR'];
 const YEAR_FIRST_COUNTRIES = ['JP', 'CN', 'KR', 'TW', 'HU', 'SE', 'LT'];

@@ -1,5 +1,6 @@
 import { shorten } from '../../text/wording';
 import type { Row } from '../rows';
+
 import { LEGAL_FORM } from './merchantWords';
 import { nameInHead } from './nameInHead';
 import { bareName, introducedName, isLegalName, mayBeName } from './names';

@@ -1,5 +1,6 @@
 import { fold } from '../../search/fold';
 import type { Row } from '../rows';
+
 import { END_OF_HEAD, LEGAL_FORM, TRADE } from './merchantWords';
 import { bareName, introducedName, isAddress, isLegalName, mayBeName } from './names';
 

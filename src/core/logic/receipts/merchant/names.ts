@@ -1,5 +1,6 @@
-import { BEFORE_NAME, LEGAL_FORM, PAPERWORK, SELLER, STREET } from './merchantWords';
 import { fold } from '../../search/fold';
+
+import { BEFORE_NAME, LEGAL_FORM, PAPERWORK, SELLER, STREET } from './merchantWords';
 
 const ORNAMENTS = /^[^\p{L}\d(]+|(?<=[\p{L}\p{M}\d).'“”"])[^\p{L}\p{M}\d).'“”"]+$/gu;
 // A company's registration, or a branch: "(519537-X)", "#0121".

@@ -1,5 +1,6 @@
 import { fold } from '../../search/fold';
 import type { Row } from '../rows';
+
 import { MAIL_DESK } from './merchantWords';
 
 const FROM_HEADER = /^\*?(?:from|von|de|da|van|från|fra|od) ?:\*? ?(.+)/i;

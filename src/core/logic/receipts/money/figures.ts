@@ -1,5 +1,6 @@
-import { signBeside } from './currencySigns';
 import { currencyDigits } from '../../money/currencies';
+
+import { signBeside } from './currencySigns';
 
 /** A number as it is printed in a row. */
 export interface Figure {

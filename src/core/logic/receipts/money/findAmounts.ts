@@ -1,4 +1,5 @@
 import type { Row } from '../rows';
+
 import { figuresIn, looksLikeMoney, type Figure } from './figures';
 import { isTotal, roleOf, type Role } from './roleOf';
 

@@ -1,4 +1,5 @@
 import { best } from '../best';
+
 import { countryOf, currenciesOf } from './currencySigns';
 import { decimalsOf, hasCents } from './figures';
 import type { Amount } from './findAmounts';

@@ -1,4 +1,5 @@
 import { best } from '../best';
+
 import { decimalsOf, hasCents, looksLikeMoney, toMinor } from './figures';
 import type { Amount } from './findAmounts';
 import { isTotal } from './roleOf';

@@ -1,5 +1,6 @@
-import * as words from './amountWords';
 import { fold } from '../../search/fold';
+
+import * as words from './amountWords';
 
 export type Role =
   | 'finalTotal'

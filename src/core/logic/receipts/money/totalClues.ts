@@ -1,4 +1,5 @@
 import { best } from '../best';
+
 import type { Amount } from './findAmounts';
 import type { Role } from './roleOf';
 

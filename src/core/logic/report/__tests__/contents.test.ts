@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { aCase, aMessage, anEmail, anEvent, aPromise, CASE_ID } from 'test/builders';
 
 import { encodeContents } from '../contents';
+
 import { contentsOf } from './contentsOf';
 
 const jsonOf = (records, ticks = {}) =>

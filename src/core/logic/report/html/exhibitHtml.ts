@@ -4,6 +4,7 @@ import { EVIDENCE_KIND_LABELS } from '@/core/models/Evidence';
 
 import type { Size } from '../paper';
 import { OMISSION_REASONS, type PreparedExhibit } from '../PreparedExhibit';
+
 import { passage } from './blocks';
 import { html, type Content, type Html } from './html';
 import { imageHtml, ocrHtml, type Picture } from './imageHtml';

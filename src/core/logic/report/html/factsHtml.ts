@@ -3,6 +3,7 @@ import { formatLongDay } from '@/core/logic/dates/formatDate';
 import { CASE_TYPE_LABELS, describePayment } from '@/core/models/Case';
 
 import type { ReportContents } from '../contents';
+
 import { passage } from './blocks';
 import { html, type Html } from './html';
 

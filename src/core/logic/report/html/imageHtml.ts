@@ -2,6 +2,7 @@ import type { ImageSize } from '@/core/interfaces/Imaging';
 
 import type { Exhibit } from '../exhibits';
 import { insideMargins, type Size } from '../paper';
+
 import { html, type Html } from './html';
 import { layOutImage, type ImageLayout } from './imageLayout';
 

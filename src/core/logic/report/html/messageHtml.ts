@@ -2,6 +2,7 @@ import { formatLongDay } from '@/core/logic/dates/formatDate';
 import { joinFacts } from '@/core/logic/text/wording';
 
 import type { ReportContents } from '../contents';
+
 import { passage, section } from './blocks';
 import { html, type Html } from './html';
 

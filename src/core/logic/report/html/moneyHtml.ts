@@ -2,6 +2,7 @@ import { formatDay } from '@/core/logic/dates/formatDate';
 import { formatMoney } from '@/core/logic/money/formatMoney';
 
 import { LINE_LABELS, type Statement, type StatementLine } from '../statement';
+
 import { row, section, table } from './blocks';
 import { html, type Html } from './html';
 

@@ -9,6 +9,7 @@ import type { ChronologyEntry } from '../chronology';
 import type { ReportContents } from '../contents';
 import { earliestFirst } from '../earliestFirst';
 import type { PreparedExhibit } from '../PreparedExhibit';
+
 import { passage, row, section, table } from './blocks';
 import { describeForm } from './exhibitHtml';
 import { factsHtml } from './factsHtml';

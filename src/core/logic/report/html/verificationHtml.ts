@@ -1,4 +1,5 @@
 import { CONTENTS_FILE_NAME } from '../contents';
+
 import { html, type Html } from './html';
 
 export function verificationHtml(fileName: string, contentSha256: string): Html {

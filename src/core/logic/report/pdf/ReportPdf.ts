@@ -9,6 +9,7 @@ import {
 import { CONTENTS_FILE_NAME } from '../contents';
 import type { Size } from '../paper';
 import type { Enclosure } from '../PreparedExhibit';
+
 import { embeddable } from './embeddable';
 import { enclosePdf } from './enclosePdf';
 import { stampFooters, stampLaterSheets } from './stamps';

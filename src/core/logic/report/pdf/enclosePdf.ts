@@ -13,6 +13,7 @@ import {
 
 import type { Size } from '../paper';
 import type { Enclosure } from '../PreparedExhibit';
+
 import { flattenAnnotations } from './annotations';
 import { hasArea, sizeOf, visibleBox } from './boxes';
 import { embeddable } from './embeddable';

@@ -1,4 +1,5 @@
 import { insideMargins, MARGINS, scaleToFit, type Size } from '../paper';
+
 import type { Point } from './boxes';
 
 // Above a first page goes the exhibit's printed heading, and above each later page a single line.

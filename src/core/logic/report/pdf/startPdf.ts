@@ -1,4 +1,5 @@
 import type { Size } from '../paper';
+
 import type { ReportPdf } from './ReportPdf';
 
 /** The only way into this folder, so that pdf-lib is loaded by the first report and not at launch. */

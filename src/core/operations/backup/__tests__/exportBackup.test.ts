@@ -9,6 +9,7 @@ import { TestPhone } from 'test/TestPhone';
 import { exportBackup } from '../exportBackup';
 import { saveBackupToFolder } from '../saveBackupToFolder';
 import { shareBackup } from '../shareBackup';
+
 import {
   aFullPhone,
   aJob,

@@ -8,6 +8,7 @@ import { TestPhone } from 'test/TestPhone';
 
 import { discardStagedBackup } from '../discardStagedBackup';
 import { stageBackup } from '../stageBackup';
+
 import {
   aFullPhone,
   aJob,

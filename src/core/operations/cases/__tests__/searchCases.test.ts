@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { aCase, anEmail, anotherCase, CASE_ID } from 'test/builders';
 import { TestPhone } from 'test/TestPhone';

@@ -3,6 +3,7 @@ import { aCase, anEmail, anotherCase, CASE_ID, sha256Of } from 'test/builders';
 import { jpegShowing, PDF_START, RECEIPT } from 'test/sampleFiles';
 import { TestPhone } from 'test/TestPhone';
 
+import { sweepOrphans } from '../../files/sweepOrphans';
 import { launch } from '../../launch';
 import { addFiles } from '../addFiles';
 import { addText } from '../addText';
@@ -117,7 +118,7 @@ describe('adding a file', () => {
     expect(outcomes).toMatchObject([{ status: 'added' }, { status: 'refused' }]);
   });
 
-  it.each(['copyIn', 'copy'])('leaves no row and no file when %s fails', async (step) => {
+  it.each(['copyIn', 'move'])('leaves no row and no file when %s fails', async (step) => {
     jest.spyOn(phone.device.files, step).mockRejectedValue(new Error('Disk full'));
 
     await add(RECEIPT);
@@ -173,6 +174,19 @@ describe('clearing up', () => {
     await deleteEvidence(phone.services, (await phone.rows('evidence'))[0]);
 
     expect(await everythingKept()).toMatchObject([{ type: 'evidenceAdded' }]);
+  });
+
+  it('never sweeps a file whose row is about to be written', async () => {
+    const { files } = phone.device;
+    const move = files.move.bind(files);
+    jest.spyOn(files, 'move').mockImplementationOnce(async (from, to) => {
+      await move(from, to);
+      void sweepOrphans(phone.services);
+    });
+
+    await add(RECEIPT);
+
+    expect(files.under('documents')).toHaveLength(1);
   });
 
   it('sweeps at launch the files that a kill left without a row', async () => {

@@ -4,6 +4,7 @@ import { jpegShowing } from 'test/sampleFiles';
 import { TestPhone } from 'test/TestPhone';
 
 import { checkReport } from '../checkReport';
+
 import { bytesOf, exportFrom } from './exportFrom';
 
 describe('checking a report', () => {

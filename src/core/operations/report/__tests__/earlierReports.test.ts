@@ -5,6 +5,7 @@ import { TestPhone } from 'test/TestPhone';
 import { deleteReport } from '../deleteReport';
 import { listReports } from '../listReports';
 import { shareReport } from '../shareReport';
+
 import { exportFrom } from './exportFrom';
 
 describe('earlier reports', () => {

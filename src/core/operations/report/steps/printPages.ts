@@ -11,9 +11,10 @@ import { verificationHtml } from '@/core/logic/report/html/verificationHtml';
 import type { ReportPdf } from '@/core/logic/report/pdf/ReportPdf';
 import type { PreparedExhibit } from '@/core/logic/report/PreparedExhibit';
 
-import { BatchPrinter } from './BatchPrinter';
 import type { LongJob } from '../../LongJob';
 import type { Services } from '../../Services';
+
+import { BatchPrinter } from './BatchPrinter';
 
 interface Draft {
   contents: ReportContents;

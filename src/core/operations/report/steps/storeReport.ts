@@ -1,9 +1,10 @@
+import type { AppPath } from '@/core/interfaces/FileStore';
 import { nowInstant } from '@/core/logic/dates/days';
-import { inDocuments, reportFilePath } from '@/core/logic/paths';
+import { reportFilePath } from '@/core/logic/paths';
 import type { FinishedPdf } from '@/core/logic/report/pdf/ReportPdf';
 import type { Report } from '@/core/models/Report';
 
-import { discardFiles } from '../../files/discardFiles';
+import { writeWithFile } from '../../files/writeWithFile';
 import type { Services } from '../../Services';
 import { logEvent } from '../../timeline/logEvent';
 
@@ -13,26 +14,23 @@ export async function storeReport(
   { bytes, pageCount }: FinishedPdf,
   about: Pick<Report, 'caseId' | 'fileName' | 'contentSha256'>,
 ): Promise<Report> {
-  const { device, storage } = services;
+  const { device } = services;
   const id = device.crypto.randomId();
   const sha256 = await device.crypto.sha256(bytes);
   const file = { filePath: reportFilePath(id, sha256), sizeBytes: bytes.length, sha256, pageCount };
   const report = { id, ...about, ...file, createdAt: nowInstant() };
+  const putAt = (path: AppPath): Promise<void> => device.files.writeBytes(path, bytes);
 
-  try {
-    await device.files.writeBytes(inDocuments(report.filePath), bytes);
-    await storage.write(async (records) => {
-      await records.reports.insert(report);
-      await logEvent(services, records, {
-        caseId: report.caseId,
-        type: 'pdfExported',
-        text: `PDF exported: ${report.fileName}`,
-        refId: id,
-      });
+  await writeWithFile(services, { filePath: report.filePath, putAt }, async (records) => {
+    await records.reports.insert(report);
+    const text = `PDF exported: ${report.fileName}`;
+    await logEvent(services, records, {
+      caseId: report.caseId,
+      type: 'pdfExported',
+      text,
+      refId: id,
     });
-    return report;
-  } catch (fault) {
-    await discardFiles(services, [inDocuments(report.filePath)]);
-    throw fault;
-  }
+    return { status: 'stored' };
+  });
+  return report;
 }

@@ -11,6 +11,7 @@ import { space } from '@/theme/scales';
 
 import { useCurrentCase } from '../../hooks/useCurrentCase';
 import { CaseAmount } from '../CaseAmount';
+
 import { CaseActions } from './CaseActions';
 import { StatusSelector } from './StatusSelector';
 

@@ -13,6 +13,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import { CASE_EMBLEMS, STATUS_HUES } from '../../caseLooks';
 import { CaseAmount } from '../CaseAmount';
+
 import { DueLine } from './DueLine';
 import { EvidenceMatchLine } from './EvidenceMatchLine';
 

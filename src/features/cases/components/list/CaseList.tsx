@@ -8,12 +8,13 @@ import { useUi } from '@/hooks/useRuntime';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { routes } from '@/navigation/routes';
 
+import { useCaseList } from '../../hooks/useCaseList';
+import { useOpenFromList } from '../../hooks/useOpenFromList';
+
 import { CaseCard } from './CaseCard';
 import { CaseFilters } from './CaseFilters';
 import { MoneySummary } from './MoneySummary';
 import { NoCasesYet } from './NoCasesYet';
-import { useCaseList } from '../../hooks/useCaseList';
-import { useOpenFromList } from '../../hooks/useOpenFromList';
 
 export function CaseList(): ReactNode {
   const filter = useUi((state) => state.caseFilter);

@@ -3,6 +3,7 @@ import { NOW } from 'test/clock';
 
 import { contentsOf } from '../../__tests__/contentsOf';
 import { summaryHtml } from '../summaryHtml';
+
 import { wordsIn } from './wordsIn';
 
 const summaryOf = (records, exhibits = []) =>

@@ -2,6 +2,7 @@ import { AnnotationFlags, degrees, PDFBool, PDFDocument, PDFName, PDFRef } from 
 
 import { paperFor } from '../../paper';
 import { enclosePdf } from '../enclosePdf';
+
 import { aPdf, encryptedPdf, pdfSaying, textsOnPages } from './pdfFiles';
 
 async function enclose(bytes: Uint8Array) {

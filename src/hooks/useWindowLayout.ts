@@ -3,7 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { size } from '@/theme/scales';
 
 const MIN_SPLIT_WIDTH = 900;
-const MIN_ROOMY_HEIGHT = 520;
+const MIN_SPLIT_HEIGHT = 520;
+const MIN_ROOMY_HEIGHT = 620;
 const MIN_ROOMY_WIDTH = 360;
 
 /** Enlarged text counts as less room. */
@@ -20,7 +21,7 @@ interface WindowLayout {
 
 export function useWindowLayout(): WindowLayout {
   const { width, height, fontScale } = useWindowDimensions();
-  const isSplit = width > height && width >= MIN_SPLIT_WIDTH && height >= MIN_ROOMY_HEIGHT;
+  const isSplit = width > height && width >= MIN_SPLIT_WIDTH && height >= MIN_SPLIT_HEIGHT;
   const room = (isSplit ? width - size.listPane : width) / fontScale;
   return {
     isSplit,

@@ -12,7 +12,7 @@ function twoDigits(number: number): string {
 }
 
 export function TimePicker({ title, value, onChange, onClose }: PickerProps<TimeOfDay>): ReactNode {
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isShort } = useWindowLayout();
   const [hours, minutes] = value?.split(':').map(Number) ?? [];
   useClosedByLock(onClose);
 
@@ -23,7 +23,7 @@ export function TimePicker({ title, value, onChange, onClose }: PickerProps<Time
       locale="en"
       label={title}
       confirmLabel="OK"
-      defaultInputType={isNarrow ? 'keyboard' : 'picker'}
+      defaultInputType={isNarrow || isShort ? 'keyboard' : 'picker'}
       hours={hours}
       minutes={minutes}
       onDismiss={onClose}

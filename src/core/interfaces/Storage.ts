@@ -31,7 +31,6 @@ export interface CasePartRepository<Model> extends Repository<Model> {
 }
 
 export interface CaseRepository extends Repository<Case> {
-  /** Most recently updated first. */
   summaries(): Promise<CaseSummary[]>;
   /** The cases in which every folded word occurs, in their own text or their evidence's. */
   idsMatching(words: readonly string[]): Promise<string[]>;

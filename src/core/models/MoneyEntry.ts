@@ -7,7 +7,7 @@ export const moneyEntrySchema = z.object({
   id: idSchema,
   caseId: idSchema,
   kind: z.enum(['charge', 'refund']),
-  amountMinor: amountMinorSchema.min(1, 'Enter an amount above zero.'),
+  amountMinor: amountMinorSchema.min(1),
   date: daySchema,
 });
 

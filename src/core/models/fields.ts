@@ -43,3 +43,8 @@ export function typedOptionalText(
     .transform((typed) => tidy(typed) || null)
     .pipe(field);
 }
+
+/** What is wrong with a typed text under a record's rule, if anything is. */
+export function textProblem(field: z.ZodString, typed: string): string | null {
+  return typedText(field).safeParse(typed).error?.issues[0]?.message ?? null;
+}

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { PhoneLocale } from '@/core/interfaces/System';
 import { deadlineProblem } from '@/core/logic/cases/caseDates';
 import { amountIn } from '@/core/logic/cases/foundDetails';
+import { acrossFields, typedAmount } from '@/core/logic/formRules';
 import { formatFigure } from '@/core/logic/money/formatMoney';
-import { typedAmount } from '@/core/logic/money/typedAmount';
 import type { ReceiptReading } from '@/core/logic/receipts/readReceipt';
 import { shorten } from '@/core/logic/text/wording';
 import { CASE_TYPE_LABELS, caseSchema, type Case, type CaseType } from '@/core/models/Case';
@@ -27,12 +27,17 @@ const typedCaseSchema = z.object({
 export type TypedCase = z.input<typeof typedCaseSchema>;
 
 export function caseFormSchema(locale: PhoneLocale): z.ZodType<CaseFields, TypedCase> {
-  return typedCaseSchema.transform(({ amount, ...fields }, context) => {
-    const message = deadlineProblem(fields);
-    if (message) context.addIssue({ code: 'custom', path: ['deadline'], message });
-    const amountMinor = amount ? typedAmount(amount, fields.currency, locale, context) : null;
-    return { ...fields, amountMinor };
-  });
+  return typedCaseSchema
+    .check(
+      acrossFields((fields) => ({
+        amount: typedAmount(fields.amount, fields.currency, locale).problem,
+        deadline: deadlineProblem(fields),
+      })),
+    )
+    .transform(({ amount, ...fields }) => ({
+      ...fields,
+      amountMinor: typedAmount(amount, fields.currency, locale).minor,
+    }));
 }
 
 export function blankCase(currency: string): TypedCase {

@@ -1,5 +1,5 @@
 import { refuse, type Refusal } from '@/core/logic/refusal';
-import { typedText } from '@/core/models/fields';
+import { textProblem } from '@/core/models/fields';
 import { messageSchema, TEMPLATE_NAMES, type Message } from '@/core/models/Message';
 
 import { touchCase } from '../cases/touchCase';
@@ -12,8 +12,8 @@ export async function saveMessage(
   message: Message,
 ): Promise<{ status: 'saved' } | Refusal> {
   const { id, caseId, templateId, body } = message;
-  const problem = typedText(messageSchema.shape.body).safeParse(body).error?.issues[0];
-  if (problem) return refuse(problem.message);
+  const problem = textProblem(messageSchema.shape.body, body);
+  if (problem) return refuse(problem);
 
   return services.storage.write(async (records) => {
     const stored = await records.messages.find(id);

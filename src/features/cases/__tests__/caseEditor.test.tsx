@@ -47,6 +47,15 @@ describe('the case editor', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/at most 2 decimals/);
   });
 
+  it('shows every error at once', async () => {
+    await openApp({}, '/new-case');
+    await type('Amount', 'lots');
+
+    await tap('Save');
+
+    expect(screen.getAllByRole('alert')).toHaveLength(2);
+  });
+
   it('keeps the typed figure when another currency is found and chosen', async () => {
     const phone = await startCase();
     await type('Amount', '4800.00');

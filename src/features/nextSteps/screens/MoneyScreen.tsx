@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Chips } from '@/components/controls/Chips';
 import { choicesOf } from '@/components/controls/choices';
@@ -9,9 +8,8 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { MoneyField } from '@/components/form/MoneyField';
 import { today } from '@/core/logic/dates/days';
 import { isPaidBack } from '@/core/logic/money/balance';
-import { typedAmount } from '@/core/logic/money/typedAmount';
 import { isActive } from '@/core/models/Case';
-import { MONEY_ENTRY_LABELS, moneyEntrySchema } from '@/core/models/MoneyEntry';
+import { MONEY_ENTRY_LABELS } from '@/core/models/MoneyEntry';
 import { recordMoney } from '@/core/operations/nextSteps/recordMoney';
 import { useChangeStatus } from '@/features/cases/hooks/useChangeStatus';
 import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
@@ -21,10 +19,9 @@ import { useLocale } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useRuntime';
 import type { Question } from '@/store/appStore';
 
+import { moneyFormSchema } from '../moneyForm';
+
 const KINDS = choicesOf(['refund', 'charge'], MONEY_ENTRY_LABELS);
-const typedEntrySchema = moneyEntrySchema
-  .pick({ kind: true, date: true })
-  .extend({ amount: z.string() });
 
 const RESOLVE: Question = {
   title: 'Resolve the case?',
@@ -41,13 +38,7 @@ export function MoneyScreen(): ReactNode {
   const changeStatus = useChangeStatus();
 
   const { form, save } = useEditor({
-    schema: typedEntrySchema.transform(({ amount, ...fields }, context) => {
-      const amountMinor = typedAmount(amount, currency, locale, context);
-      if (amountMinor === 0) {
-        context.addIssue({ code: 'custom', path: ['amount'], message: 'Enter more than zero.' });
-      }
-      return amountMinor ? { ...fields, amountMinor } : z.NEVER;
-    }),
+    schema: moneyFormSchema(currency, locale),
     initial: { kind: 'refund', amount: '', date: today() },
     save: async (fields, finish) => {
       const balance = await recordMoney(services, { ...fields, caseId });

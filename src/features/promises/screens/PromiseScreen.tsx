@@ -12,6 +12,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { GoneScreen } from '@/components/layout/GoneScreen';
 import { today } from '@/core/logic/dates/days';
+import { acrossFields } from '@/core/logic/formRules';
 import { dueDateProblem } from '@/core/logic/promises/standing';
 import { promiseOffer } from '@/core/logic/reminders/offers';
 import { typedText } from '@/core/models/fields';
@@ -39,10 +40,7 @@ const schema = z
     promisedOn: shape.promisedOn,
     dueOn: shape.dueOn,
   })
-  .superRefine(({ promisedOn, dueOn }, context) => {
-    const message = dueDateProblem(promisedOn, dueOn);
-    if (message) context.addIssue({ code: 'custom', path: ['dueOn'], message });
-  });
+  .check(acrossFields(({ promisedOn, dueOn }) => ({ dueOn: dueDateProblem(promisedOn, dueOn) })));
 
 function blankPromise(): PromiseFields {
   return { promiser: '', content: '', channel: 'phone', promisedOn: today(), dueOn: null };

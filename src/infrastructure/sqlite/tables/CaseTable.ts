@@ -10,7 +10,7 @@ import { Table, type FlatRecord } from './Table';
 const SUMMARIES = `
   SELECT json_group_array(json_object(
     'id', cases.id, 'title', title, 'type', type, 'company', company,
-    'currency', currency, 'deadline', deadline, 'status', status,
+    'currency', currency, 'deadline', deadline, 'status', status, 'updatedAt', updatedAt,
     'chargedMinor',
       (SELECT COALESCE(cases.amountMinor + SUM(amountMinor), cases.amountMinor, SUM(amountMinor))
       FROM moneyEntries WHERE caseId = cases.id AND kind = 'charge'),
@@ -20,7 +20,7 @@ const SUMMARIES = `
     'promiseDueOn', (SELECT MIN(dueOn) FROM promises WHERE caseId = cases.id AND state = 'pending'),
     'reminderAt', soonest.fireAt,
     'reminderLabel', soonest.label
-  ) ORDER BY updatedAt DESC, cases.rowid DESC) AS summaries
+  )) AS summaries
   FROM cases
   LEFT JOIN reminders AS soonest ON soonest.rowid =
     (SELECT rowid FROM reminders WHERE caseId = cases.id AND done = 0 ORDER BY fireAt LIMIT 1)`;

@@ -49,6 +49,8 @@ const config: ExpoConfig = {
     './plugins/withoutAndroidTransfer',
     './plugins/withOfflineAndroidRelease',
     './plugins/withShareExtensionName',
+    // The app is in English, so an Arabic or Hebrew phone must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-router', { root: 'app' }],
     [
       'expo-splash-screen',

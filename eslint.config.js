@@ -13,6 +13,10 @@ const coreStaysPlain = {
   regex: '^(react|expo|@expo|@react-native|zustand|@/(?!core/))',
   message: 'core is plain TypeScript. Ask for what you need through core/interfaces.',
 };
+const rulesStayPure = {
+  regex: '(^|/)operations/',
+  message: 'Operations call rules and models, never the other way round.',
+};
 const screensUseOperations = {
   regex: '^@/infrastructure/',
   message: 'Screens reach storage and the phone through operations and Services.',
@@ -94,6 +98,7 @@ module.exports = defineConfig([
   { files: TESTS, rules: { 'import/no-unresolved': ['error', { ignore: ['^test/'] }] } },
   layer(SHIPPED),
   layer(['src/core/**'], coreStaysPlain),
+  layer(['src/core/{logic,models,interfaces}/**'], coreStaysPlain, rulesStayPure),
   layer(['src/infrastructure/**'], adaptersKnowNoScreens),
   layer(['app/**', 'src/features/**'], screensUseOperations),
   layer(['src/{components,hooks,store,theme}/**'], screensUseOperations, sharedKnowsNoFeature),

@@ -62,16 +62,9 @@ export async function choose(field: string, choice: Name): Promise<void> {
   await tap(choice, 'radio');
 }
 
-/** Types a day into the date picker, in the order that the picker asks for. */
 export async function pickDay(field: string, day: string): Promise<void> {
-  const [year, month, dayOfMonth] = day.split('-');
   await tap(new RegExp(`^${field}:`));
-  await tap('Type in date');
-  const isMonthFirst = screen.queryAllByText(/MM\/DD\/YYYY/).length > 0;
-  const typed = isMonthFirst ? [month, dayOfMonth, year] : [dayOfMonth, month, year];
-  await act(async () =>
-    fireEvent.changeText(screen.getByTestId(/^text-input-(flat|outlined)$/), typed.join('/')),
-  );
+  await type('Type a date', day);
   await tap('OK');
 }
 

@@ -2,6 +2,7 @@ import type { Device } from '@/core/interfaces/Device';
 import { listCases } from '@/core/operations/cases/listCases';
 import { launch } from '@/core/operations/launch';
 import { createServices } from '@/core/operations/Services';
+import { getSettings } from '@/core/operations/settings/getSettings';
 import { updateSettings } from '@/core/operations/settings/updateSettings';
 import { openStorage } from '@/infrastructure/sqlite/openStorage';
 
@@ -10,7 +11,8 @@ import { SAMPLE_CASES } from './sampleCases';
 /** Adds the sample cases through the app's own operations, unless they are there already. */
 export async function addSampleCases(device: Device): Promise<void> {
   const services = createServices(device, await openStorage(await device.openDatabase()));
-  const settings = await launch(services);
+  await launch(services);
+  const settings = await getSettings(services);
   const titles = (await listCases(services)).map((listed) => listed.title);
 
   if (titles.length === 0 && !settings.senderName) {

@@ -63,7 +63,8 @@ async function addGymEvidence(services: Services, caseId: string): Promise<void>
 }
 
 async function sendGymLetter(services: Services, caseId: string): Promise<void> {
-  const draft = await draftMessage(services, caseId, 'cancellationDispute');
+  const id = services.device.crypto.randomId();
+  const draft = await draftMessage(services, id, caseId, 'cancellationDispute');
   const dates = { sentOn: daysAgo(23), replyBy: daysAgo(9) };
   const body = draft.body
     .replace(gap('date you cancelled'), formatLongDay(daysAgo(71)))

@@ -38,6 +38,10 @@ export class BrowserFiles implements FileStore {
     await this.put(to, new Blob([await response.arrayBuffer()]));
   }
 
+  async release(uri: string): Promise<void> {
+    URL.revokeObjectURL(uri);
+  }
+
   async copy(from: AppPath, to: AppPath): Promise<void> {
     await this.put(to, this.blob(from));
   }

@@ -12,6 +12,8 @@ export const browserSystem: System = {
     const locale = phoneSystem.locale();
     return { ...locale, currency: CURRENCY_OF[locale.country ?? ''] ?? null };
   },
+  // A computer goes on working with its screen off.
+  keepAwake: async () => undefined,
   // The app has dealt with these, and a console error would put Expo's overlay over the screen.
   logFault: (fault) => console.warn('Fault:', fault),
 };

@@ -6,6 +6,7 @@ const MIN_SPLIT_WIDTH = 900;
 const MIN_SPLIT_HEIGHT = 520;
 const MIN_ROOMY_HEIGHT = 620;
 const MIN_ROOMY_WIDTH = 360;
+const LARGE_TEXT = 1.5;
 
 /** Enlarged text counts as less room. */
 interface WindowLayout {
@@ -15,6 +16,7 @@ interface WindowLayout {
   isShort: boolean;
   /** As on a small phone: what would stand side by side is stacked. */
   isNarrow: boolean;
+  hasLargeText: boolean;
   /** The width of the open screen. */
   room: number;
 }
@@ -27,6 +29,7 @@ export function useWindowLayout(): WindowLayout {
     isSplit,
     isShort: height / fontScale < MIN_ROOMY_HEIGHT,
     isNarrow: (isSplit ? size.listPane / fontScale : room) < MIN_ROOMY_WIDTH,
+    hasLargeText: fontScale >= LARGE_TEXT,
     room,
   };
 }

@@ -19,7 +19,7 @@ export const routes = {
   editCase: (id: string): Href => inCase(id, 'edit'),
   report: (id: string): Href => inCase(id, 'report'),
   evidence: (id: string, evidenceId: string): Href => inCase(id, 'evidence/item', { evidenceId }),
-  image: (id: string, evidenceId: string): Href => inCase(id, 'evidence/image', { evidenceId }),
+  fullView: (id: string, evidenceId: string): Href => inCase(id, 'evidence/full', { evidenceId }),
   newText: (id: string, kind: 'email' | 'note', proofItem?: ProofItem): Href =>
     inCase(id, 'evidence/text', { kind, proofItem }),
   newCall: (id: string, proofItem?: ProofItem): Href => inCase(id, 'evidence/call', { proofItem }),

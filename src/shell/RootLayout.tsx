@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CaseListScreen } from '@/features/cases/screens/CaseListScreen';
 import { useIncomingShares } from '@/features/inbox/hooks/useIncomingShares';
 import { useNotificationTaps } from '@/features/reminders/hooks/useNotificationTaps';
+import { useUi } from '@/hooks/useRuntime';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { ScreenStack } from '@/navigation/ScreenStack';
 import { NAVIGATOR_THEMES } from '@/theme/libraryThemes';
@@ -20,6 +21,8 @@ export function RootLayout(): ReactNode {
   const { background: backgroundColor, divider: borderColor } = usePalette();
   const { left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
   const { isSplit } = useWindowLayout();
+  // The inbox has a list of cases of its own.
+  const isChoosingCase = useUi((state) => state.delivery !== null);
   const navigatorTheme = useTheme().dark ? NAVIGATOR_THEMES.dark : NAVIGATOR_THEMES.light;
   useKeepCurrent();
   useNotificationTaps();
@@ -27,7 +30,7 @@ export function RootLayout(): ReactNode {
 
   return (
     <View style={[styles.panes, { backgroundColor, paddingLeft, paddingRight }]}>
-      {isSplit && (
+      {isSplit && !isChoosingCase && (
         <View style={[styles.list, { borderColor }]}>
           <CaseListScreen />
         </View>

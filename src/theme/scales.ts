@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const space = { xs: 4, sm: 8, inner: 12, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 
 export const corner = { field: 12, card: 18, pill: 22, round: 999 } as const;
 
@@ -23,6 +23,9 @@ export const font = {
   fixedWidth: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 } as const;
 
+/** How far text follows the phone's setting. Headings start large, so they need less. */
+export const MAX_TEXT_SCALE = { body: 2, heading: 1.5 } as const;
+
 export const textStyles = {
   display: { fontFamily: font.bold, fontSize: 30, lineHeight: 38 },
   title: { fontFamily: font.bold, fontSize: 24, lineHeight: 30 },
@@ -31,7 +34,5 @@ export const textStyles = {
   body: { fontFamily: font.regular, fontSize: 15, lineHeight: 22 },
   smallStrong: { fontFamily: font.semibold, fontSize: 13, lineHeight: 18 },
   small: { fontFamily: font.regular, fontSize: 13, lineHeight: 18 },
-  /** Without a line height, which sets one line of input off centre on iOS. Its frame shows focus. */
-  input: { fontFamily: font.regular, fontSize: 15, outlineStyle: 'solid', outlineWidth: 0 },
   hash: { fontFamily: font.fixedWidth, fontSize: 13, lineHeight: 22 },
 } as const;

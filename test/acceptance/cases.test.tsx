@@ -98,7 +98,7 @@ describe('Acceptance 8: Status change', () => {
   it('marks the pending reminder as done', async () => {
     await resolveAndAccept('reminders');
 
-    expect(screen.getByRole('button', { name: /Call them again/ })).toHaveTextContent(/Done/);
+    expect(screen.getByRole('button', { name: /^Call them again/ })).toHaveTextContent(/Done/);
   });
 
   it('logs the old and the new status', async () => {

@@ -20,7 +20,7 @@ describe('Acceptance 5: Promise with reminder', () => {
 
     await tap('Reminders', 'tab');
 
-    expect(screen.getByRole('button', { name: /Dana promised: A full refund/ })).toHaveTextContent(
+    expect(screen.getByRole('button', { name: /^Dana promised: A full refund/ })).toHaveTextContent(
       /8 Jan, 09:00/,
     );
   });

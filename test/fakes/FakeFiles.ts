@@ -38,6 +38,10 @@ export class FakeFiles implements FileStore {
     this.put(to, this.at(uri));
   }
 
+  async release(uri: string): Promise<void> {
+    this.contents.delete(uri);
+  }
+
   async copy(from: AppPath, to: AppPath): Promise<void> {
     this.put(to, this.read(from));
   }

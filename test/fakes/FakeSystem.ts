@@ -10,6 +10,7 @@ export const LOCALES = {
 export class FakeSystem implements System {
   readonly appVersion = '1.0.0';
   readonly openSettings = jest.fn(async () => {});
+  readonly keepAwake = jest.fn(async () => {});
   readonly signalSuccess = jest.fn();
   readonly logFault = jest.fn();
   private readonly listeners = new Set<(presence: AppPresence) => void>();

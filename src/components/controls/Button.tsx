@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxWidth: '100%',
     gap: space.sm,
-    paddingHorizontal: space.sm + space.xs,
+    paddingHorizontal: space.inner,
     paddingVertical: space.sm,
     borderRadius: corner.round,
   },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { corner, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
@@ -27,42 +27,35 @@ export function Chips<Value extends string>({
   const on = { borderColor: palette.teal, backgroundColor: palette.tint.teal };
   const off = { borderColor: palette.divider };
   return (
-    <View role="radiogroup" aria-label={label}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.line}
-      >
-        {choices.map((choice) => {
-          const isOn = choice.value === value;
-          return (
-            <Tappable
-              key={choice.value}
-              role="radio"
-              aria-checked={isOn}
-              onPress={() => onChange(choice.value)}
-              style={styles.target}
-            >
-              <View style={[styles.chip, isOn ? on : off]}>
-                <Text variant={isOn ? 'smallStrong' : 'small'} ink={isOn ? 'teal' : 'muted'}>
-                  {choice.label}
-                </Text>
-              </View>
-            </Tappable>
-          );
-        })}
-      </ScrollView>
+    <View role="radiogroup" aria-label={label} style={styles.line}>
+      {choices.map((choice) => {
+        const isOn = choice.value === value;
+        return (
+          <Tappable
+            key={choice.value}
+            role="radio"
+            aria-checked={isOn}
+            onPress={() => onChange(choice.value)}
+            style={styles.target}
+          >
+            <View style={[styles.chip, isOn ? on : off]}>
+              <Text variant={isOn ? 'smallStrong' : 'small'} ink={isOn ? 'teal' : 'muted'}>
+                {choice.label}
+              </Text>
+            </View>
+          </Tappable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { gap: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   target: { borderRadius: corner.field },
   chip: {
     alignItems: 'center',
-    paddingHorizontal: space.sm + space.xs,
+    paddingHorizontal: 10,
     paddingVertical: space.sm,
     borderWidth: 1,
     borderRadius: corner.pill,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useDelete, type Deletion } from '@/hooks/useDelete';
+import { useDelete, type Deletion } from '@/hooks/actions/useDelete';
 
 import { IconButton } from './IconButton';
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { corner, FADE_MILLISECONDS, FLOATING_SHADOW, size, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
@@ -25,6 +26,7 @@ interface Props {
 export function FloatingButton({ label, word, onPress, isBusy = false }: Props): ReactNode {
   const backgroundColor = usePalette().accent;
   const bottom = useSafeAreaInsets().bottom + space.md;
+  const { hasLargeText } = useWindowLayout();
   const maxWidth = useSharedValue(0);
   useEffect(() => {
     maxWidth.set(withTiming(MAX_WORD_WIDTH, { duration: FADE_MILLISECONDS * 2 }));
@@ -38,7 +40,7 @@ export function FloatingButton({ label, word, onPress, isBusy = false }: Props):
         ) : (
           <Icon name="plus" ink="onAccent" size={24} />
         )}
-        {word && (
+        {word && !hasLargeText && (
           <Animated.View style={[styles.reveal, { maxWidth }]}>
             <Text
               variant="strong"

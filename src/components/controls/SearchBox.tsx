@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_QUERY_LENGTH } from '@/core/logic/search/fold';
-import { corner, size, space, textStyles } from '@/theme/scales';
+import { corner, size, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
 import { Icon } from '../ui/Icon';
 
 import { IconButton } from './IconButton';
+import { Input } from './Input';
 
 interface Props {
   label: string;
@@ -20,18 +21,17 @@ export function SearchBox({ label, value, onChange }: Props): ReactNode {
   return (
     <View style={[styles.box, { backgroundColor: palette.inset }]}>
       <Icon name="magnify" ink="muted" />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={palette.muted}
         value={value}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, { color: palette.text }]}
+        style={styles.input}
       />
       {value !== '' && (
         <IconButton icon="close" label="Clear" ink="muted" onPress={() => onChange('')} />
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     paddingStart: space.md,
     borderRadius: corner.round,
   },
-  input: { ...textStyles.input, flex: 1, minWidth: 0, minHeight: size.touch },
+  input: { flex: 1, minWidth: 0, minHeight: size.touch },
 });

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, type AccessibilityProps, type ViewProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { size } from '@/theme/scales';
+
+import { CoveredContext } from './CoveredContext';
 
 interface Props extends AccessibilityProps, Pick<ViewProps, 'style' | 'onLayout'> {
   onPress(): void;
@@ -11,12 +13,14 @@ interface Props extends AccessibilityProps, Pick<ViewProps, 'style' | 'onLayout'
 }
 
 /** The base of every control: large enough for a thumb, and it shows that it was pressed. */
-export function Tappable({ onPress, style, children, ...props }: Props): ReactNode {
+export function Tappable({ onPress, disabled, style, children, ...props }: Props): ReactNode {
+  const isCovered = use(CoveredContext);
   return (
     <TouchableRipple
       role="button"
       borderless
       {...props}
+      disabled={disabled || isCovered}
       onPress={() => onPress()}
       style={[styles.target, style]}
     >

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
+import { useFeedback } from '@/hooks/actions/useFeedback';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useFeedback } from '@/hooks/useFeedback';
 
 import { CurrencySheet } from '../overlays/CurrencySheet';
 

@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { corner, size, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
@@ -19,19 +20,25 @@ interface Props {
   error?: string;
   hint?: string;
   isFocused?: boolean;
+  /** What the field stands on, which shows behind its label. */
+  ground?: 'background' | 'card';
   children: ReactNode;
 }
 
 /** The outline, label and error that every kind of field has. */
-export function FieldFrame({ label, error, hint, isFocused = false, children }: Props): ReactNode {
+export function FieldFrame({
+  label,
+  error,
+  hint,
+  isFocused = false,
+  ground = 'background',
+  children,
+}: Props): ReactNode {
   const palette = usePalette();
   const focusInk = isFocused ? 'accent' : null;
   const emphasis = error ? 'red' : focusInk;
   const borderColor = palette[emphasis ?? 'outline'];
-
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
-  }, [label, error]);
+  useAnnouncement(error && `${label}: ${error}`);
 
   return (
     <View>
@@ -39,7 +46,7 @@ export function FieldFrame({ label, error, hint, isFocused = false, children }: 
         aria-hidden
         variant="small"
         ink={emphasis ?? 'muted'}
-        style={[styles.label, { backgroundColor: palette.background }]}
+        style={[styles.label, { backgroundColor: palette[ground] }]}
       >
         {label}
       </Text>
@@ -70,7 +77,7 @@ const styles = StyleSheet.create({
   label: {
     zIndex: 1,
     alignSelf: 'flex-start',
-    marginHorizontal: space.sm + space.xs,
+    marginHorizontal: space.inner,
     marginTop: -space.xs,
     marginBottom: -space.sm,
     paddingHorizontal: space.xs,

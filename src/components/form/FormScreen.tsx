@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Action } from '@/hooks/useAction';
+import type { Action } from '@/hooks/actions/useAction';
 
 import { Button } from '../controls/Button';
 import { Screen } from '../layout/Screen';

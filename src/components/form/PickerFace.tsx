@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: corner.field,
   },
-  inset: { paddingEnd: space.sm + space.xs },
+  inset: { paddingEnd: space.inner },
   text: { flex: 1 },
 });

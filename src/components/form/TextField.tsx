@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
 
 import { space, textStyles } from '@/theme/scales';
-import { usePalette } from '@/theme/usePalette';
+
+import { Input } from '../controls/Input';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
-const PADDING = space.sm + space.xs;
+const PADDING = space.inner;
 const MAX_HEIGHT = 320;
 
 interface Options extends Pick<
@@ -16,6 +17,7 @@ interface Options extends Pick<
 > {
   /** How many lines to show room for. More than one makes the field multi-line. */
   lines?: number;
+  onType?(typed: string): void;
   /** Rewrites the text when the user leaves the field. */
   tidyOnBlur?(typed: string): string;
 }
@@ -26,15 +28,19 @@ export function TextField<Typed extends FieldValues, Values>({
   label,
   hint,
   lines = 1,
+  onType,
   tidyOnBlur,
   ...inputProps
 }: FieldProps<Typed, Values> & Options): ReactNode {
-  const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const { field, fieldState } = useController({ control, name });
   const { ref: register, value, onChange } = field;
   const minHeight = lines * textStyles.body.lineHeight + 2 * PADDING;
 
+  const type = (typed: string): void => {
+    onType?.(typed);
+    onChange(typed);
+  };
   const leaveField = (): void => {
     setFocused(false);
     if (tidyOnBlur) onChange(tidyOnBlur(value));
@@ -42,25 +48,23 @@ export function TextField<Typed extends FieldValues, Values>({
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message} isFocused={isFocused}>
-      <TextInput
+      <Input
         {...inputProps}
         ref={register}
         aria-label={label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={type}
         onFocus={() => setFocused(true)}
         onBlur={leaveField}
         multiline={lines > 1}
-        placeholderTextColor={palette.muted}
-        cursorColor={palette.accent}
-        style={[styles.input, lines > 1 && styles.multiline, { minHeight, color: palette.text }]}
+        style={[styles.input, lines > 1 && styles.multiline, { minHeight }]}
       />
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { ...textStyles.input, flex: 1, minWidth: 0, paddingHorizontal: space.md },
+  input: { flex: 1, minWidth: 0, paddingHorizontal: space.md },
   multiline: {
     lineHeight: textStyles.body.lineHeight,
     maxHeight: MAX_HEIGHT,

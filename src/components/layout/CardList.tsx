@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space } from '@/theme/scales';
@@ -18,7 +19,7 @@ interface Props<Item> {
   columns?: number;
 }
 
-/** A list or grid that scrolls clear of the floating button. */
+/** A list or grid that scrolls clear of the floating button and the keyboard. */
 export function CardList<Item extends { id: string }>({
   items,
   renderItem,
@@ -26,7 +27,9 @@ export function CardList<Item extends { id: string }>({
   header,
   columns = 1,
 }: Props<Item>): ReactNode {
-  const paddingBottom = useSafeAreaInsets().bottom + size.floatingButton + space.xl;
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const buttonHeight = useSafeAreaInsets().bottom + size.floatingButton;
+  const paddingBottom = Math.max(keyboardHeight, buttonHeight) + space.xl;
   if (!items) return <ListSkeleton />;
 
   return (

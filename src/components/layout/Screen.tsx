@@ -28,6 +28,7 @@ export function Screen({ footer, children, ...topBar }: Props): ReactNode {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + space.lg}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={[styles.column, styles.content]}
       >
         {children}

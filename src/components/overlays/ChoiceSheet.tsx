@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Choice } from '../controls/choices';
-import { RadioRow } from '../controls/RadioRow';
+import { RadioRow } from '../rows/RadioRow';
 
 import { Sheet } from './Sheet';
 

@@ -1,26 +1,28 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { findCurrencies } from '@/core/logic/money/findCurrencies';
 import { space } from '@/theme/scales';
 
-import { RadioRow } from '../controls/RadioRow';
 import { SearchBox } from '../controls/SearchBox';
-import { Row } from '../layout/Row';
+import { RadioRow } from '../rows/RadioRow';
+import { Row } from '../rows/Row';
 
 import type { PickerProps } from './ChoiceSheet';
 import { Sheet } from './Sheet';
 
 export function CurrencySheet({ title, value, onChange, onClose }: PickerProps<string>): ReactNode {
   const [query, setQuery] = useState('');
+  const paddingBottom = useKeyboardState((keyboard) => keyboard.height);
   const choose = (code: string): void => {
     onClose();
     onChange(code);
   };
 
   return (
-    <Sheet isTall title={title} onClose={onClose}>
+    <Sheet height={Infinity} title={title} onClose={onClose}>
       <View style={styles.search}>
         <SearchBox label="Search currencies" value={query} onChange={setQuery} />
       </View>
@@ -35,6 +37,7 @@ export function CurrencySheet({ title, value, onChange, onClose }: PickerProps<s
         }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom }}
       />
     </Sheet>
   );

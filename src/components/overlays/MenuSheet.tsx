@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '../layout/Row';
+import { Row } from '../rows/Row';
 import { Icon, type IconName } from '../ui/Icon';
 
 import { Sheet } from './Sheet';

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ export function NoticeBar(): ReactNode {
   // Under the lock it would be read aloud, and be gone before anyone saw it.
   const notice = useUi((state) => (state.isLocked ? null : state.notice));
   const isSheetOpen = useUi((state) => state.openOverlays > 0);
+  const { fontScale } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const dismiss = useUi((state) => state.dismissNotice);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
@@ -30,7 +31,7 @@ export function NoticeBar(): ReactNode {
   if (!notice) return null;
   const place: ViewStyle = isSheetOpen
     ? { top, bottom: 'auto' }
-    : { bottom: keyboardHeight + size.floatingButton + space.md };
+    : { bottom: keyboardHeight + size.floatingButton * fontScale + space.md };
   return (
     <Snackbar
       visible

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { RunningJob } from '@/hooks/useLongJob';
+import type { RunningJob } from '@/hooks/actions/useLongJob';
 
 import { Button } from '../controls/Button';
 import { Meter } from '../ui/Meter';

@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useOverlay } from '@/hooks/useOverlay';
+import { useOverlay } from '@/components/overlays/useOverlay';
 import { corner, FADE_MILLISECONDS, size, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
@@ -17,17 +17,26 @@ const CLOSING_DRAG = 64;
 interface Props {
   title: string;
   onClose(): void;
-  /** For content with a list and a keyboard of its own: the sheet is tall, and does not scroll. */
-  isTall?: boolean;
+  /** For content that scrolls by itself. Without it, the sheet is as tall as its content. */
+  height?: number;
   /** Buttons that stay under the content. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet. It shows for as long as it is rendered. */
-export function Sheet({ title, onClose, isTall = false, footer, children }: Props): ReactNode {
+export function Sheet({ title, onClose, height, footer, children }: Props): ReactNode {
   const palette = usePalette();
-  const paddingBottom = useSafeAreaInsets().bottom + space.sm;
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = insets.bottom + space.sm;
+  const maxHeight = window.height - insets.top - space.lg;
+  // On iOS Paper draws a modal as two nested views, and a percentage would apply to the wrong one.
+  const frame = {
+    width: Math.min(window.width, size.readable),
+    maxHeight,
+    height: height && Math.min(height + insets.bottom, maxHeight),
+  };
   const translateY = useSharedValue<number>(space.xxl);
   useEffect(() => translateY.set(withTiming(0, { duration: FADE_MILLISECONDS })), [translateY]);
   useOverlay();
@@ -46,7 +55,7 @@ export function Sheet({ title, onClose, isTall = false, footer, children }: Prop
         onDismiss={onClose}
         overlayAccessibilityLabel="Dismiss"
         style={styles.anchor}
-        contentContainerStyle={[styles.frame, isTall && styles.tall]}
+        contentContainerStyle={[styles.frame, frame]}
       >
         <Animated.View
           role="dialog"
@@ -64,7 +73,7 @@ export function Sheet({ title, onClose, isTall = false, footer, children }: Prop
               </Text>
             </View>
           </GestureDetector>
-          {isTall ? children : <ScrollView>{children}</ScrollView>}
+          {height ? children : <ScrollView>{children}</ScrollView>}
           {footer && (
             <View style={styles.footer}>
               <ButtonRow>{footer}</ButtonRow>
@@ -78,8 +87,7 @@ export function Sheet({ title, onClose, isTall = false, footer, children }: Prop
 
 const styles = StyleSheet.create({
   anchor: { justifyContent: 'flex-end', marginBottom: 0 },
-  frame: { alignSelf: 'center', width: '100%', maxWidth: size.readable, maxHeight: '92%' },
-  tall: { height: '92%' },
+  frame: { alignSelf: 'center' },
   sheet: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,18 +1,21 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { TimePickerModal } from 'react-native-paper-dates';
 
 import type { TimeOfDay } from '@/core/models/fields';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import type { PickerProps } from './ChoiceSheet';
 import { useClosedByLock } from './useClosedByLock';
+
+const CLOCK = { width: 340, height: 540 };
 
 function twoDigits(number: number): string {
   return String(number).padStart(2, '0');
 }
 
 export function TimePicker({ title, value, onChange, onClose }: PickerProps<TimeOfDay>): ReactNode {
-  const { isNarrow, isShort } = useWindowLayout();
+  const { width, height } = useWindowDimensions();
+  const hasRoomForClock = width >= CLOCK.width && height >= CLOCK.height;
   const [hours, minutes] = value?.split(':').map(Number) ?? [];
   useClosedByLock(onClose);
 
@@ -23,7 +26,7 @@ export function TimePicker({ title, value, onChange, onClose }: PickerProps<Time
       locale="en"
       label={title}
       confirmLabel="OK"
-      defaultInputType={isNarrow || isShort ? 'keyboard' : 'picker'}
+      defaultInputType={hasRoomForClock ? 'picker' : 'keyboard'}
       hours={hours}
       minutes={minutes}
       onDismiss={onClose}

@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 
 import { useUi } from '@/hooks/useRuntime';
 
-/** A native modal would be drawn over the lock screen, so it closes when the app locks. */
+/** The lock can neither cover a native modal nor disable a library's buttons, so pickers close. */
 export function useClosedByLock(close: () => void): void {
   const isLocked = useUi((state) => state.isLocked);
   useLayoutEffect(() => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { corner, size, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
@@ -18,25 +19,29 @@ interface Props extends Emblem {
 
 export function Banner({ icon, hue, text, isBusy = false, children }: Props): ReactNode {
   const backgroundColor = usePalette().tint[hue];
+  const { hasLargeText } = useWindowLayout();
   return (
-    <View style={[styles.banner, { backgroundColor }]}>
-      {isBusy ? <Spinner label="Working" ink={hue} /> : <Icon name={icon} ink={hue} />}
-      <Text ink={hue} aria-live="polite" style={styles.text}>
-        {text}
-      </Text>
-      {children}
+    <View aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+      <View style={styles.line}>
+        {isBusy ? <Spinner label="Working" ink={hue} /> : <Icon name={icon} ink={hue} />}
+        <Text ink={hue} style={styles.text}>
+          {text}
+        </Text>
+        {!hasLargeText && children}
+      </View>
+      {hasLargeText && children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
+  banner: { borderRadius: corner.field },
+  line: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: size.touch,
     paddingStart: space.md,
     paddingEnd: space.xs,
-    borderRadius: corner.field,
   },
   text: { flex: 1, padding: space.sm },
 });

@@ -9,7 +9,7 @@ import type { IconName } from './Icon';
 import { Text } from './Text';
 
 interface Props {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message: string;
   /** For one that has the whole screen to itself. */
@@ -22,7 +22,7 @@ export function EmptyState({ icon, title, message, isLarge = false, children }: 
   const { isShort } = useWindowLayout();
   return (
     <View style={styles.state}>
-      {!isShort && <Drawing icon={icon} size={isLarge ? 136 : 92} />}
+      {icon && !isShort && <Drawing icon={icon} size={isLarge ? 136 : 92} />}
       <Text variant={isLarge ? 'title' : 'heading'} role="heading" style={styles.title}>
         {title}
       </Text>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatHash } from '@/core/logic/text/wording';
-import { useCopy } from '@/hooks/useCopy';
+import { useCopy } from '@/hooks/actions/useCopy';
 import { space } from '@/theme/scales';
 
 import { IconButton } from '../controls/IconButton';

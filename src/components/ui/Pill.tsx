@@ -21,7 +21,7 @@ export function Pill({ label, hue }: { label: string; hue: Hue }): ReactNode {
 const styles = StyleSheet.create({
   pill: {
     borderRadius: corner.pill,
-    paddingHorizontal: space.sm + space.xs,
+    paddingHorizontal: space.inner,
     paddingVertical: space.xs,
   },
 });

@@ -3,7 +3,7 @@ import type { TextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
 import type { Ink } from '@/theme/palette';
-import { textStyles } from '@/theme/scales';
+import { MAX_TEXT_SCALE, textStyles } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
 interface Props extends TextProps {
@@ -14,5 +14,12 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', ink = 'text', style, ...props }: Props): ReactNode {
   const palette = usePalette();
-  return <PaperText {...props} style={[textStyles[variant], { color: palette[ink] }, style]} />;
+  const isLarge = textStyles[variant].fontSize > textStyles.body.fontSize;
+  return (
+    <PaperText
+      maxFontSizeMultiplier={isLarge ? MAX_TEXT_SCALE.heading : MAX_TEXT_SCALE.body}
+      {...props}
+      style={[textStyles[variant], { color: palette[ink] }, style]}
+    />
+  );
 }

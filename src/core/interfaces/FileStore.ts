@@ -12,6 +12,8 @@ export interface FileStore {
   uriOf(path: AppPath): string;
   /** Brings in a file that was picked or shared. */
   copyIn(uri: string, to: AppPath): Promise<void>;
+  /** Drops the temporary copy that a picker or a share made, if it made one. */
+  release(uri: string): Promise<void>;
   copy(from: AppPath, to: AppPath): Promise<void>;
   move(from: AppPath, to: AppPath): Promise<void>;
   /** Removes a file, or a folder with all it holds. It need not exist. */

@@ -78,6 +78,8 @@ export interface Records {
 /** Reads and writes share one queue, so work must never call `read` or `write` itself. */
 export interface Storage {
   read<Result>(work: (records: Records) => Promise<Result>): Promise<Result>;
+  /** Removes from the disk what is left of deleted rows. */
+  scrub(): Promise<void>;
   /** One transaction: if the work throws, none of it is kept. */
   write<Result>(work: (records: Records) => Promise<Result>): Promise<Result>;
 }

@@ -16,6 +16,8 @@ export interface System {
   onPresenceChange(listener: (presence: AppPresence) => void): () => void;
   /** Opens this app's page in the phone's settings. */
   openSettings(): Promise<void>;
+  /** Keeps the screen on, because a sleeping phone stops the app's work. */
+  keepAwake(isNeeded: boolean): Promise<void>;
   /** The haptic that marks a success. */
   signalSuccess(): void;
   /** Records a fault in the phone's own log, for a developer to find. Nothing leaves the phone. */

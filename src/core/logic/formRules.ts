@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import type { PhoneLocale } from '@/core/interfaces/System';
+import { daySchema } from '@/core/models/fields';
 
+import { today } from './dates/days';
 import { parseAmount } from './money/parseAmount';
 
 type Problems<Fields> = Partial<Record<keyof Fields, string | null>>;
@@ -35,3 +37,9 @@ export function typedAmount(
     ? { minor: amount.minor, problem: null }
     : { minor: null, problem: amount.message };
 }
+
+/** The day of something that has happened. */
+export const pastDaySchema = daySchema.refine(
+  (day) => day <= today(),
+  'That day is still to come.',
+);

@@ -34,6 +34,7 @@ export const caseSchema = z.object({
   paymentMethod: z
     .enum(['creditCard', 'debitCard', 'directDebit', 'paypal', 'bankTransfer', 'other'])
     .nullable(),
+  /** Set only where it is not the purchase or charge date. Read it through `paymentDate`. */
   paidOn: daySchema.nullable(),
   cardLastFour: z
     .string()

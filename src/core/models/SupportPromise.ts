@@ -5,7 +5,7 @@ import { daySchema, idSchema, textSchema } from './fields';
 export const supportPromiseSchema = z.object({
   id: idSchema,
   caseId: idSchema,
-  promiser: textSchema(120).min(1, 'Say who it was.'),
+  promiser: textSchema(120).min(1, 'Enter a name or a department.'),
   content: textSchema(1000).min(1, 'Say what was promised.'),
   promisedOn: daySchema,
   /** The promise is due at the end of this day. */

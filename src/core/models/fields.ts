@@ -24,9 +24,12 @@ export function textSchema(maxLength: number): z.ZodString {
   return z.string().max(maxLength, `Use at most ${countOf(maxLength, 'character')}.`);
 }
 
-/** Text as it is stored: without space around it, and without the NULs that a paste can hold. */
+/** Text as it is stored: no space around it, and no NULs or half emoji that a paste can hold. */
 export function tidy(typed: string): string {
-  return typed.replaceAll('\0', '').trim();
+  return typed
+    .replaceAll('\0', '')
+    .replace(/\p{Surrogate}/gu, '')
+    .trim();
 }
 
 /** A form's text field for a record's required text: tidied, then held to the record's rule. */

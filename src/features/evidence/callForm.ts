@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { acrossFields } from '@/core/logic/formRules';
+import { acrossFields, pastDaySchema } from '@/core/logic/formRules';
 import { dueDateProblem } from '@/core/logic/promises/standing';
 import { evidenceSchema } from '@/core/models/Evidence';
 import { textProblem, tidy, typedText } from '@/core/models/fields';
@@ -12,7 +12,7 @@ const promiseFields = supportPromiseSchema.shape;
 export const callFormSchema = z
   .object({
     who: typedText(promiseFields.promiser),
-    date: evidenceSchema.shape.date,
+    date: pastDaySchema,
     summary: typedText(evidenceSchema.shape.text.unwrap().min(1, 'Write what was said.')),
     hasPromise: z.boolean(),
     content: z.string().transform(tidy),

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import type { PhoneLocale } from '@/core/interfaces/System';
-import { acrossFields, typedAmount } from '@/core/logic/formRules';
+import { acrossFields, pastDaySchema, typedAmount } from '@/core/logic/formRules';
 import { moneyEntrySchema, type MoneyEntry } from '@/core/models/MoneyEntry';
 
 const typedEntrySchema = moneyEntrySchema
-  .pick({ kind: true, date: true })
-  .extend({ amount: z.string() });
+  .pick({ kind: true })
+  .extend({ amount: z.string(), date: pastDaySchema });
 
 export function moneyFormSchema(
   currency: string,
@@ -16,7 +16,7 @@ export function moneyFormSchema(
     .check(
       acrossFields(({ amount }) => {
         const { minor, problem } = typedAmount(amount, currency, locale);
-        return { amount: minor ? null : (problem ?? 'Enter more than zero.') };
+        return { amount: minor ? null : (problem ?? 'Enter an amount above zero.') };
       }),
     )
     .transform(({ amount, ...fields }) => ({

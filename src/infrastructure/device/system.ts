@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { AppState, Linking } from 'react-native';
 
@@ -34,6 +35,8 @@ export const phoneSystem: System = {
   },
 
   openSettings: () => Linking.openSettings(),
+
+  keepAwake: (isNeeded) => (isNeeded ? activateKeepAwakeAsync() : deactivateKeepAwake()),
 
   signalSuccess() {
     notificationAsync(NotificationFeedbackType.Success).catch(phoneSystem.logFault);

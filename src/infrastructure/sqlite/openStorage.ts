@@ -16,7 +16,7 @@ import { ReportTable } from './tables/ReportTable';
 import { SettingsTable } from './tables/SettingsTable';
 import { inTransaction } from './transaction';
 
-// secure_delete overwrites deleted rows, so that a deleted case cannot be read out of the file.
+// secure_delete overwrites deleted rows. Their older copies in the log go when it is truncated.
 const CONNECTION_SETUP = `
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
@@ -48,6 +48,7 @@ export async function openStorage(driver: SqlDriver, onCommit?: () => void): Pro
   const enqueue = createQueue();
   return {
     read: (work) => enqueue(() => work(records)),
+    scrub: () => enqueue(() => driver.exec('PRAGMA wal_checkpoint(TRUNCATE)')),
     write: async (work) => {
       const result = await enqueue(() => inTransaction(driver, () => work(records)));
       onCommit?.();

@@ -33,6 +33,15 @@ describe('starting up', () => {
     expect(screen.getByText('Broken kettle')).toBeOnTheScreen();
   });
 
+  it('opens the database once, however often Android mounts the app', async () => {
+    const phone = await openApp();
+    screen.unmount();
+
+    await launchOn(phone);
+
+    expect(phone.device.openDatabase).toHaveBeenCalledTimes(1);
+  });
+
   it('asks for an update when the database is from a newer version', async () => {
     const phone = await TestPhone.create();
     await phone.device.database.exec('PRAGMA user_version = 2');
@@ -69,7 +78,7 @@ describe('a tablet in landscape', () => {
   it('has a placeholder beside the list while no case is open', async () => {
     await openOnTablet();
 
-    expect(screen.getAllByText(/^(Broken kettle|No case is open)$/)).toHaveLength(2);
+    expect(screen.getAllByText(/^(Broken kettle|Your case opens here)$/)).toHaveLength(2);
   });
 
   it('marks the open case in the list', async () => {
@@ -80,14 +89,21 @@ describe('a tablet in landscape', () => {
     expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/Late parcel/);
   });
 
-  it('swaps one case for another, and does not pile them up', async () => {
+  it('opens another case beside the list', async () => {
     await openOnTablet(caseUrl());
+
     await tap(/Late parcel/);
+
     expect(screen.getByRole('heading', { name: 'Late parcel' })).toBeOnTheScreen();
+  });
+
+  it('does not pile one screen on another', async () => {
+    await openOnTablet(caseUrl());
+    await tap('Settings');
 
     await tap('Back');
 
-    expect(screen.getByText('No case is open')).toBeOnTheScreen();
+    expect(screen.getByText('Your case opens here')).toBeOnTheScreen();
   });
 
   it('asks before another case replaces a changed form', async () => {

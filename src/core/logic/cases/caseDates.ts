@@ -14,11 +14,11 @@ export const INCIDENT_DATE_LABELS = {
   other: 'Incident date',
 } as const satisfies Record<CaseType, string>;
 
-/** The day the case's own amount was paid, as far as the user has said. */
-export function paymentDate(claim: Case): Day | null {
-  const label = INCIDENT_DATE_LABELS[claim.type];
-  const isDateOfPayment = label === 'Purchase date' || label === 'Charge date';
-  return claim.paidOn ?? (isDateOfPayment ? claim.incidentDate : null);
+const DATED_BY_SOMETHING_ELSE: readonly CaseType[] = ['freeTrial', 'supportFollowUp', 'other'];
+
+/** The day the case's own amount was paid: its purchase or charge date, unless the user gave another. */
+export function paymentDate({ type, paidOn, incidentDate }: Case): Day | null {
+  return paidOn ?? (DATED_BY_SOMETHING_ELSE.includes(type) ? null : incidentDate);
 }
 
 export function deadlineProblem({

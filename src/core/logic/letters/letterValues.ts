@@ -30,7 +30,11 @@ const DISPUTE_REASONS: Partial<Record<CaseType, string>> = {
   billing: 'I was not billed as agreed',
 };
 
-const NOT_TO_THE_COMPANY: readonly TemplateId[] = ['bankChargeback', 'mediatorComplaint'];
+const NO_COMPLAINT_TO_THE_COMPANY: readonly TemplateId[] = [
+  'cancelNow',
+  'bankChargeback',
+  'mediatorComplaint',
+];
 
 const CHANNEL_PHRASES: Record<SupportPromise['channel'], string> = {
   phone: ' by phone',
@@ -47,11 +51,33 @@ function promiseLine(promise: SupportPromise): string {
   return dueOn ? `- ${made}: ${content} (due by ${formatLongDay(dueOn)})` : `- ${made}: ${content}`;
 }
 
-function contactDates(messages: readonly Message[]): string {
-  const days = messages
-    .filter((message) => !NOT_TO_THE_COMPANY.includes(message.templateId))
-    .flatMap((message) => message.sentOn ?? []);
+function unkeptPromises(promises: readonly SupportPromise[]): string {
+  const lines = promises.filter((promise) => promise.state !== 'kept').map(promiseLine);
+  return lines.length > 0 ? ['I was promised the following:', ...lines].join('\n') : '';
+}
+
+/** The days on which the company was told: by a letter, or when its staff promised something. */
+function contactDates({ messages, promises }: LetterFacts): string {
+  const complaints = messages.filter(
+    ({ templateId }) => !NO_COMPLAINT_TO_THE_COMPANY.includes(templateId),
+  );
+  const days = [
+    ...complaints.flatMap(({ sentOn }) => sentOn ?? []),
+    ...promises.map(({ promisedOn }) => promisedOn),
+  ];
   return listInWords([...new Set(days)].sort().map(formatLongDay));
+}
+
+function cancellationValues(messages: readonly Message[]): Record<string, string> {
+  const sentOn = messages.find(
+    (message) => message.templateId === 'cancelNow' && message.sentOn,
+  )?.sentOn;
+  const day = sentOn && formatLongDay(sentOn);
+  return {
+    cancellationDate: day ?? gap('date you cancelled'),
+    cancellationMethod: day ? 'written notice' : gap('how you cancelled'),
+    cancellation: day ? `I cancelled in writing on ${day}.` : '',
+  };
 }
 
 function signature({ senderName, senderAddress, senderEmail, senderPhone }: Settings): string {
@@ -63,13 +89,16 @@ export function letterValues(facts: LetterFacts): Record<string, string> {
   const { claim, today } = facts;
   return {
     ...moneyValues(claim, facts.entries, facts.localeTag),
+    ...cancellationValues(facts.messages),
     title: claim.title,
     company: claim.company ?? gap('company'),
     reference: claim.reference ?? gap('reference'),
     incidentDate: claim.incidentDate ? formatLongDay(claim.incidentDate) : gap('incident date'),
     deadline: claim.deadline ? formatLongDay(claim.deadline) : gap('deadline'),
     promises: facts.promises.map(promiseLine).join('\n') || gap('promises'),
-    contactDates: contactDates(facts.messages) || gap('date you contacted them'),
+    unkeptPromises: unkeptPromises(facts.promises),
+    deliveryDue: claim.expectedOn ? `The order was due by ${formatLongDay(claim.expectedOn)}.` : '',
+    contactDates: contactDates(facts) || gap('date you contacted them'),
     disputeReason: DISPUTE_REASONS[claim.type] ?? gap('reason'),
     today: formatLongDay(today),
     replyDate: formatLongDay(replyDateFrom(today)),
@@ -77,7 +106,5 @@ export function letterValues(facts: LetterFacts): Record<string, string> {
     reason: gap('reason'),
     product: gap('product'),
     fault: gap('fault'),
-    cancellationDate: gap('date you cancelled'),
-    cancellationMethod: gap('how you cancelled'),
   };
 }

@@ -1,13 +1,23 @@
-import { describePayment, type Case } from '@/core/models/Case';
+import { describePayment, type Case, type CaseType } from '@/core/models/Case';
 import type { MoneyEntry } from '@/core/models/MoneyEntry';
 
-import { paymentDate } from '../cases/caseDates';
 import { formatLongDay } from '../dates/formatDate';
-import { balanceOf } from '../money/balance';
-import { allCharges, type Charge } from '../money/charges';
+import { balanceOf, isPaidBack } from '../money/balance';
+import { chargesOf, type Charge } from '../money/charges';
 import { formatMoney } from '../money/formatMoney';
 
 import { gap } from './gaps';
+
+/** What these cases ask for before they ask for money. */
+const FIRST_REMEDIES: Partial<Record<CaseType, string>> = {
+  warranty: 'repair or replace the product at no cost to me',
+  supportFollowUp: 'do all that was promised',
+};
+
+function remedyFor(type: CaseType, owed: string | null): string {
+  const remedies = [FIRST_REMEDIES[type], owed && `pay ${owed} to my original payment method`];
+  return remedies.filter(Boolean).join(', or else ') || gap('what you want done');
+}
 
 /** The placeholders about money. They keep what was paid apart from what is asked for. */
 export function moneyValues(
@@ -21,32 +31,28 @@ export function moneyValues(
   const list = (charges: Charge[]): string =>
     charges.map((charge) => `- ${when(charge)}: ${money(charge.amountMinor)}`).join('\n');
 
-  const ownPayment = { date: paymentDate(claim), amountMinor: claim.amountMinor };
-  const [first = ownPayment, ...later] = allCharges(ownPayment, entries);
+  const [first, ...later] = chargesOf(claim, entries);
   const balance = balanceOf(claim, entries);
+  const amount = money(first.amountMinor);
   const total = `In all: ${money(balance?.chargedMinor)}`;
   const charges = later.length > 0 ? `${list([first, ...later])}\n${total}` : list([first]);
-  const outstanding = money(balance?.outstandingMinor);
-
-  const remedy = (): string => {
-    const repayment = `pay ${outstanding} to my original payment method`;
-    const repair = 'repair or replace the product at no cost to me';
-    const isMoneyOwed = balance !== null && balance.outstandingMinor > 0;
-    if (claim.type === 'warranty') return isMoneyOwed ? `${repair}, or else ${repayment}` : repair;
-    return isMoneyOwed ? repayment : gap('what you want done');
-  };
+  const owed = balance?.outstandingMinor ? money(balance.outstandingMinor) : null;
+  const partPayment = !isPaidBack(balance) && balance?.refundedMinor;
+  // A billing case's amount is the excess, and not the whole bill.
+  const isExcess = claim.type === 'billing';
 
   return {
-    amount: money(first.amountMinor),
+    amount,
     paymentDate: when(first),
+    payment: `On ${when(first)} ${isExcess ? 'you overcharged me by' : 'I paid you'} ${amount}.`,
     paidBy: claim.paymentMethod ? `Paid by: ${describePayment(claim)}` : '',
     charges,
     laterCharges: later.length > 0 ? `You have also charged me:\n${list(later)}\n${total}` : '',
-    account: balance ? `I have paid:\n${charges}` : '',
-    refunds: balance?.refundedMinor
-      ? `I have had ${money(balance.refundedMinor)} back, which I accept as part payment only.`
+    account: balance ? `${isExcess ? 'I was overcharged' : 'I have paid'}:\n${charges}` : '',
+    refunds: partPayment
+      ? `I have had ${money(partPayment)} back, which I accept as part payment only.`
       : '',
-    outstanding,
-    remedy: remedy(),
+    outstanding: owed ?? gap('amount'),
+    remedy: remedyFor(claim.type, owed),
   };
 }

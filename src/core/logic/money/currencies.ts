@@ -10,8 +10,11 @@ export interface Currency {
 // ISO 4217 also lists metals, bond units and test codes. They all start with X, as do these.
 const SHARED_CURRENCIES = ['XAF', 'XCD', 'XOF', 'XPF'];
 
+const FUND_CODES = ['BOV', 'CHE', 'CHW', 'CLF', 'COU', 'MXV', 'USN', 'UYI', 'UYW'];
+
 export const CURRENCIES: readonly Currency[] = iso4217
   .filter(({ code }) => !code.startsWith('X') || SHARED_CURRENCIES.includes(code))
+  .filter(({ code }) => !FUND_CODES.includes(code))
   .map(({ code, currency, digits, countries }) => ({ code, name: currency, digits, countries }));
 
 const DIGITS_BY_CODE = new Map(CURRENCIES.map(({ code, digits }) => [code, digits]));

@@ -5,6 +5,7 @@ import { refuse, type Refusal } from '../refusal';
 
 import { currencyDigits } from './currencies';
 import { formatFigure, formatMoney } from './formatMoney';
+import { splitOffCurrency } from './typedCurrency';
 
 type AmountReading = { status: 'read'; minor: number } | Refusal;
 
@@ -13,22 +14,18 @@ interface Figure {
   decimals: string;
 }
 
-const CURRENCY_BEFORE = /^([a-z]{0,3}\p{Sc}|\p{L}{2,3}\.?)/iu;
-const CURRENCY_AFTER = /(\p{Sc}|\p{L}{2,3}\.?|[円元원])$/u;
+// "49,-" is how a round price is written in much of Europe.
+const DASH_FOR_DECIMALS = /[.,][-–]+$/;
 const ARABIC_DIGIT = /[٠-٩۰-۹]/g;
 // Groups of two are Indian: 1,23,456.
 const GROUPED_THOUSANDS = /^\d{1,3}([ .,'’])(\d{2,3}\1)*\d{3}$/;
 
 function toLatinFigure(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(DASH_FOR_DECIMALS, '')
     .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
     .replaceAll('٫', '.')
     .replaceAll('٬', ',');
-}
-
-function withoutCurrency(text: string): string {
-  return text.trim().replace(CURRENCY_BEFORE, '').replace(CURRENCY_AFTER, '').trim();
 }
 
 function splitAtDecimalMark(figure: string, phoneMark: string): Figure {
@@ -48,14 +45,16 @@ export function parseAmount(
   currency: string,
   locale: Pick<PhoneLocale, 'tag' | 'decimalMark'>,
 ): AmountReading {
-  const figure = withoutCurrency(toLatinFigure(typed));
+  const parts = splitOffCurrency(typed, currency);
+  const figure = toLatinFigure(parts.figure);
   if (/^[-−]/.test(figure)) return refuse('The amount cannot be negative.');
 
   const { whole, decimals } = splitAtDecimalMark(figure, toLatinFigure(locale.decimalMark));
   const isNumber = /\d/.test(figure) && (/^\d*$/.test(whole) || GROUPED_THOUSANDS.test(whole));
-  if (!isNumber) {
+  if (!isNumber || !parts.currency) {
     return refuse(`Enter an amount such as ${formatFigure(4999, currency, locale.decimalMark)}.`);
   }
+  if (parts.currency !== currency) return refuse(`Enter the amount in ${currency}.`);
 
   const digits = currencyDigits(currency);
   // "4800.00" is what the field shows when its currency has just been changed to yen.

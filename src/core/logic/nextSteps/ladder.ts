@@ -3,6 +3,7 @@ import type { Day } from '@/core/models/fields';
 import type { Message, TemplateId } from '@/core/models/Message';
 
 import { hasDayEnded } from '../dates/days';
+import { earliestFirst } from '../dates/earliestFirst';
 import { isPaidBack, type Balance } from '../money/balance';
 
 type RungId = 'cancel' | 'ask' | 'finalNotice' | 'bank' | 'mediator';
@@ -58,7 +59,7 @@ function latestSent(messages: readonly Message[], id: RungId): Rung['sent'] {
   const sent = messages
     .filter((message) => RUNG_OF_LETTER[message.templateId] === id)
     .flatMap(({ sentOn, replyBy }) => (sentOn ? { sentOn, replyBy } : []));
-  return sent.sort((a, b) => a.sentOn.localeCompare(b.sentOn)).at(-1) ?? null;
+  return earliestFirst(sent, (letter) => letter.sentOn).at(-1) ?? null;
 }
 
 function canBankHelp({ type, paymentMethod }: Case): boolean {

@@ -24,6 +24,8 @@ export interface LimitRule {
   periods: readonly Period[];
   /** The period is a wait before the user may act. */
   isWait?: boolean;
+  /** Once the case has this date, the rule is spent. */
+  spentBy?: 'finalResponseOn';
   /** For this many days after its date, the limit only "may have passed". */
   uncertainDays?: number;
   basis: string;
@@ -39,7 +41,8 @@ const DELIVERY_OR_CONTRACT = { from: 'deliveredOn', named: 'the delivery or cont
 const CHARGE = { from: 'eachCharge', named: 'the charge' } as const;
 
 const COUNTS_FROM_STATEMENT = 'The law counts from the statement, so you may have a little longer.';
-const BANK_FILES_BY_120 = 'Your bank has 120 days to file it. Other card schemes may differ.';
+const BANK_FILES_BY_120 =
+  'That leaves your bank time to file within its 120 days. Other cards may differ.';
 
 export const LIMIT_RULES: readonly LimitRule[] = [
   {
@@ -66,7 +69,7 @@ export const LIMIT_RULES: readonly LimitRule[] = [
     action: 'Ask for a chargeback',
     periods: [{ length: 90, unit: 'day', ...CHARGE }],
     uncertainDays: 30,
-    basis: `Visa condition 13.2, for a cancelled subscription. ${BANK_FILES_BY_120}`,
+    basis: `${BANK_FILES_BY_120} Visa condition 13.2, if this is a cancelled subscription.`,
   },
   {
     methods: CARDS,
@@ -74,7 +77,7 @@ export const LIMIT_RULES: readonly LimitRule[] = [
     action: 'Ask for a chargeback',
     periods: [{ length: 90, unit: 'day', from: 'expectedOn', named: 'the expected delivery' }],
     uncertainDays: 30,
-    basis: `Visa condition 13.1, for an order that never came. ${BANK_FILES_BY_120}`,
+    basis: `${BANK_FILES_BY_120} Visa condition 13.1, if the order never came.`,
   },
   {
     methods: ['paypal'],
@@ -160,6 +163,7 @@ export const LIMIT_RULES: readonly LimitRule[] = [
       { length: 8, unit: 'week', from: 'complainedOn', named: 'your complaint to the bank' },
     ],
     isWait: true,
+    spentBy: 'finalResponseOn',
     basis: 'FCA complaint rules.',
   },
   {

@@ -3,9 +3,11 @@ import type { Day } from '@/core/models/fields';
 import type { MoneyEntry } from '@/core/models/MoneyEntry';
 import type { Region } from '@/core/models/Settings';
 
-import { dayOf, daysBetween, plusDays, plusMonths } from '../dates/days';
+import { paymentDate } from '../cases/caseDates';
+import { dayOf, daysBetween, hasDayEnded, plusDays, plusMonths } from '../dates/days';
 import { formatDay } from '../dates/formatDate';
-import { allCharges } from '../money/charges';
+import { balanceOf } from '../money/balance';
+import { chargesOf } from '../money/charges';
 import { countOf } from '../text/wording';
 
 import { LIMIT_RULES, type LimitRule, type Period } from './limitRules';
@@ -29,13 +31,13 @@ const ADD: Record<Period['unit'], (start: Day, length: number) => Day> = {
   year: (start, years) => plusMonths(start, years * 12),
 };
 
-function applies(rule: LimitRule, claim: Case, region: Region): boolean {
+function applies(rule: LimitRule, claim: Case, region: Region, paid: number): boolean {
   const { caseTypes, methods, price } = rule;
   if (rule.region && rule.region !== region) return false;
   if (caseTypes && !caseTypes.includes(claim.type)) return false;
   if (methods && !methods.some((method) => method === claim.paymentMethod)) return false;
+  if (rule.spentBy && claim[rule.spentBy]) return false;
   if (!price) return true;
-  const paid = claim.amountMinor ?? 0;
   return claim.currency === price.currency && paid > price.aboveMinor && paid <= price.upToMinor;
 }
 
@@ -49,14 +51,19 @@ function stateOf(rule: LimitRule, date: Day | null, now: Date): TimeLimit['state
 }
 
 function limitOf(rule: LimitRule, claim: Case, chargedOn: Day | null, now: Date): TimeLimit {
+  const starts = { ...claim, paidOn: paymentDate(claim), eachCharge: chargedOn };
   const counts = rule.periods.map(({ length, unit, from, named }) => {
-    const start = from === 'eachCharge' ? chargedOn : claim[from];
+    const start = starts[from];
     const text = `${countOf(length, unit)} from ${named}`;
     if (!start) return { end: null, text };
     return { end: ADD[unit](start, length), text: `${text} on ${formatDay(start)}` };
   });
-  const ends = counts.map((count) => count.end);
-  const date = ends.includes(null) ? null : (ends.sort()[0] ?? null);
+  const ends = counts.flatMap((count) => count.end ?? []);
+  const [soonest = null] = ends.sort();
+  // While one period lacks its start, the other settles the limit only by having ended.
+  const isSettled =
+    ends.length === counts.length || (soonest !== null && hasDayEnded(soonest, now));
+  const date = isSettled ? soonest : null;
   const countedFrom = counts.map((count) => count.text).join(' or, if sooner, ');
   const { action, basis } = rule;
   return { action, state: stateOf(rule, date, now), date, countedFrom, basis };
@@ -74,10 +81,11 @@ export function timeLimitsOf(
   region: Region,
   now: Date,
 ): TimeLimit[] {
-  const charges = allCharges({ date: claim.paidOn, amountMinor: claim.amountMinor }, entries);
+  const charges = chargesOf(claim, entries);
+  const paid = balanceOf(claim, entries)?.chargedMinor ?? 0;
   const chargeDays = [...new Set(charges.map((charge) => charge.date))];
 
-  return LIMIT_RULES.filter((rule) => applies(rule, claim, region))
+  return LIMIT_RULES.filter((rule) => applies(rule, claim, region, paid))
     .flatMap((rule) => {
       const isPerCharge = rule.periods.some((period) => period.from === 'eachCharge');
       if (!isPerCharge) return limitOf(rule, claim, null, now);

@@ -13,9 +13,15 @@ export function hasFired({ fireAt }: Pick<Reminder, 'fireAt'>, now: Date): boole
   return new Date(fireAt) <= now;
 }
 
-export function remindersToSchedule(soonestFirst: readonly Reminder[], now: Date): Reminder[] {
+/** Android can deliver an hour late, so one that is due and that the system still holds stays. */
+export function remindersToSchedule(
+  soonestFirst: readonly Reminder[],
+  held: readonly PlannedNotification[],
+  now: Date,
+): Reminder[] {
   return soonestFirst
-    .filter((reminder) => !reminder.done && !hasFired(reminder, now))
+    .filter((reminder) => !reminder.done)
+    .filter((reminder) => !hasFired(reminder, now) || held.some(({ id }) => id === reminder.id))
     .slice(0, MAX_SCHEDULED);
 }
 

@@ -1,7 +1,7 @@
 import type { Evidence } from '@/core/models/Evidence';
 import type { Message } from '@/core/models/Message';
 
-import { earliestFirst } from './earliestFirst';
+import { earliestFirst } from '../dates/earliestFirst';
 
 /** What the user ticked. Nothing else may appear anywhere in the report. */
 export interface ReportChoices {
@@ -11,6 +11,8 @@ export interface ReportChoices {
   ocrText: boolean;
   caseNotes: boolean;
   timelineNotes: boolean;
+  /** The name and date of every letter that was sent, in the timeline. */
+  sentLetters: boolean;
   messageId: string | null;
   smallerFile: boolean;
 }
@@ -20,14 +22,16 @@ export function defaultChoices(
   evidence: readonly Evidence[],
   messages: readonly Message[],
 ): ReportChoices {
-  const newestMessage = earliestFirst(messages, (message) => message.createdAt).at(-1);
+  const letters = earliestFirst(messages, (message) => message.sentOn ?? message.createdAt);
+  const letter = letters.findLast((message) => message.sentOn) ?? letters.at(-1);
   return {
     evidenceIds: evidence.filter((item) => item.kind !== 'note').map((item) => item.id),
     images: true,
     ocrText: true,
     caseNotes: false,
     timelineNotes: true,
-    messageId: newestMessage?.id ?? null,
+    sentLetters: true,
+    messageId: letter?.id ?? null,
     smallerFile: false,
   };
 }

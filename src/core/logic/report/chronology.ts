@@ -4,13 +4,13 @@ import { TEMPLATE_NAMES } from '@/core/models/Message';
 import type { SupportPromise } from '@/core/models/SupportPromise';
 import type { TimelineEvent } from '@/core/models/TimelineEvent';
 
+import { earliestFirst } from '../dates/earliestFirst';
+import { LINE_LABELS, statementOf } from '../money/statement';
 import { shorten } from '../text/wording';
 
 import type { ReportChoices } from './choices';
-import { earliestFirst } from './earliestFirst';
 import type { Exhibit } from './exhibits';
 import type { ReportSource } from './ReportSource';
-import { LINE_LABELS, statementOf } from './statement';
 
 // The table of promises has each one in full.
 const MAX_PROMISE_LENGTH = 140;
@@ -35,6 +35,7 @@ function caseEntries({ claim, moneyEntries }: ReportSource): MaybeDated[] {
     })),
     { when: claim.expectedOn, text: 'Delivery was due' },
     { when: claim.deliveredOn, text: 'Date of delivery or contract' },
+    { when: claim.complainedOn, text: 'Complaint made to the bank' },
     { when: claim.finalResponseOn, text: 'Final response from the bank' },
   ];
 }
@@ -69,13 +70,14 @@ function noteEntries(events: readonly TimelineEvent[]): MaybeDated[] {
 export function chronologyOf(
   source: ReportSource,
   exhibits: readonly Exhibit[],
-  { timelineNotes }: ReportChoices,
+  { timelineNotes, sentLetters, messageId }: ReportChoices,
 ): ChronologyEntry[] {
   const { promises, messages, events } = source;
+  const letters = messages.filter(({ id }) => sentLetters || id === messageId);
   const entries: MaybeDated[] = [
     ...caseEntries(source),
     ...exhibits.map(({ date, title, number }) => ({ when: date, text: title, exhibit: number })),
-    ...messages.map(({ sentOn, templateId }) => ({
+    ...letters.map(({ sentOn, templateId }) => ({
       when: sentOn,
       text: `${TEMPLATE_NAMES[templateId]} sent`,
     })),

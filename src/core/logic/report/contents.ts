@@ -5,11 +5,12 @@ import type { Day } from '@/core/models/fields';
 import { TEMPLATE_NAMES } from '@/core/models/Message';
 import type { SupportPromise } from '@/core/models/SupportPromise';
 
+import { statementOf, type Statement } from '../money/statement';
+
 import type { ReportChoices } from './choices';
 import { chronologyOf, type ChronologyEntry } from './chronology';
 import { chooseEvidence, type Exhibit } from './exhibits';
 import type { ReportSource } from './ReportSource';
-import { statementOf, type Statement } from './statement';
 
 export const CONTENTS_FILE_NAME = 'contents.json';
 

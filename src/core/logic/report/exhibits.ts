@@ -1,10 +1,10 @@
 import { evidenceTitle, isImage, type Evidence } from '@/core/models/Evidence';
 import { PROOF_ITEM_LABELS } from '@/core/models/ProofLink';
 
+import { earliestFirst } from '../dates/earliestFirst';
 import { proofChecklist } from '../nextSteps/proofChecklist';
 
 import type { ReportChoices } from './choices';
-import { earliestFirst } from './earliestFirst';
 import type { ReportSource } from './ReportSource';
 
 /** What a report says of one piece of evidence. */

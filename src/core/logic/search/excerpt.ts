@@ -1,6 +1,6 @@
 import { shorten } from '../text/wording';
 
-import { fold } from './fold';
+import { fold, foldForSearching } from './fold';
 
 export interface ExcerptWord {
   text: string;
@@ -30,9 +30,10 @@ function aroundMatch(text: string, words: readonly string[]): string {
 
 /** The text around the first `focus`, as it was written, with every searched word marked. */
 export function excerptOf(text: string, focus: string, words: readonly string[]): ExcerptWord[] {
-  const matches = (written: string): boolean => words.some((word) => fold(written).includes(word));
+  const matches = (written: string): boolean =>
+    words.some((word) => foldForSearching(written).includes(word));
   const written = text.trim().split(/\s+/);
-  const first = written.findIndex((word) => fold(word).includes(focus));
+  const first = written.findIndex((word) => foldForSearching(word).includes(focus));
   if (first === -1) return [];
 
   return written

@@ -30,8 +30,18 @@ export function fold(text: string): string {
     .replace(/(\d),/g, '$1.');
 }
 
+const GROUPED_FIGURE = /\d{1,3}(?:[.' ]\d{3}){1,3}(?:\.\d\d?)?(?!\d)/g;
+const THOUSANDS_MARK = /[.' ](?=\d{3})/g;
+
+/** What is searched in: the folded text, and each grouped figure once more as a plain one. */
+export function foldForSearching(text: string): string {
+  const folded = fold(text);
+  const figures = folded.match(GROUPED_FIGURE) ?? [];
+  return [folded, ...figures.map((figure) => figure.replace(THOUSANDS_MARK, ''))].join(' ');
+}
+
 export function foldCase({ title, company, reference, notes }: Case): string {
-  return fold([title, company, reference, notes].join('\n'));
+  return foldForSearching([title, company, reference, notes].join('\n'));
 }
 
 export function searchableText({ text, ocrText, caption, fileName }: Evidence): string {

@@ -14,12 +14,13 @@ export function listInWords(items: readonly string[]): string {
   return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
-/** The start of a text on one line, cut between characters and never inside an emoji. */
+/** The start of a text on one line. It ends between words, where there is a break near the end. */
 export function shorten(text: string, maxLength: number): string {
   const line = text.trim().replace(/\s+/g, ' ');
   if (line.length <= maxLength) return line;
-  const start = line.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '');
-  return `${start.trimEnd()}…`;
+  const lastBreak = line.lastIndexOf(' ', maxLength - 1);
+  const end = lastBreak > maxLength / 2 ? lastBreak : maxLength - 1;
+  return `${line.slice(0, end).replace(/\p{Surrogate}$/u, '')}…`;
 }
 
 export const MEGABYTE = 1024 * 1024;

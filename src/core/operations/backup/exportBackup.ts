@@ -3,11 +3,10 @@ import { CLOSING_TEXT } from '@/core/logic/backup/backupText';
 import { today } from '@/core/logic/dates/days';
 import type { Refusal } from '@/core/logic/refusal';
 
-import type { Cancelled, LongJob } from '../LongJob';
+import { between, followJob, type Cancelled, type LongJob } from '../LongJob';
 import type { Services } from '../Services';
 
 import { inNewFolder } from './steps/inNewFolder';
-import { between, followJob } from './steps/progress';
 import { requireSpace } from './steps/requireSpace';
 import { writeFiles } from './steps/writeFiles';
 import { writeRows } from './steps/writeRows';

@@ -1,9 +1,14 @@
-import type { Records } from '@/core/interfaces/Storage';
-import type { RowRecord } from '@/core/logic/backup/format';
 import { inDocuments } from '@/core/logic/paths';
 
 import { sweepOrphans } from '../files/sweepOrphans';
-import type { Cancelled, LongJob } from '../LongJob';
+import {
+  between,
+  followJob,
+  JobCancelled,
+  type Advance,
+  type Cancelled,
+  type LongJob,
+} from '../LongJob';
 import { startOcr } from '../ocr/startOcr';
 import { reconcileNotifications } from '../reminders/reconcileNotifications';
 import type { Services } from '../Services';
@@ -12,15 +17,17 @@ import { discardStagedBackup } from './discardStagedBackup';
 import type { StagedBackup } from './stageBackup';
 import { findFileFlaw } from './steps/hashChecks';
 import { insertRow } from './steps/insertRow';
-import { between, followJob, JobCancelled, type Advance } from './steps/progress';
+import { MergeFilter } from './steps/MergeFilter';
 
 type ImportMode = 'merge' | 'replace';
 
-interface Imported {
+export interface Imported {
   status: 'imported';
   addedCases: number;
   /** Of every kind, the cases included. */
   addedRecords: number;
+  /** Charges and refunds that a merge left out, because their case has changed its currency. */
+  foreignEntries: number;
 }
 
 /**
@@ -38,6 +45,7 @@ export async function importBackup(
     await placeFiles(services, staged, between(0, 0.3, advance));
     const imported = await storeRows(services, staged, mode, between(0.3, 1, advance));
     await reconcileNotifications(services);
+    await services.storage.scrub().catch(services.device.system.logFault);
     startOcr(services);
     return imported;
   } catch (error) {
@@ -75,23 +83,15 @@ function storeRows(
       await records.settings.update(settings);
     }
 
-    const imported: Imported = { status: 'imported', addedCases: 0, addedRecords: 0 };
+    const merge = new MergeFilter(records);
+    const added = { addedCases: 0, addedRecords: 0 };
     await area.forEachRow(advance, async (record) => {
-      if (mode === 'merge' && (await isOnPhone(records, record))) return;
+      if (mode === 'merge' && !(await merge.admits(record))) return;
       await insertRow(records, record);
-      imported.addedRecords += 1;
-      if (record.table === 'cases') imported.addedCases += 1;
+      added.addedRecords += 1;
+      if (record.table === 'cases') added.addedCases += 1;
     });
     await advance(1);
-    return imported;
+    return { status: 'imported', ...added, foreignEntries: merge.foreignEntryIds.size };
   });
-}
-
-async function isOnPhone(records: Records, { table, row }: RowRecord): Promise<boolean> {
-  if (await records[table].find(row.id)) return true;
-  if (table !== 'proofLinks') return false;
-
-  // A checklist entry that was unticked and ticked again is the same entry under a new id.
-  const links = await records.proofLinks.ofCase(row.caseId);
-  return links.some((link) => link.evidenceId === row.evidenceId && link.item === row.item);
 }

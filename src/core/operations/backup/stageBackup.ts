@@ -5,12 +5,11 @@ import { BackupRefused, damaged } from '@/core/logic/backup/refusals';
 import type { Refusal } from '@/core/logic/refusal';
 import type { Instant } from '@/core/models/fields';
 
-import type { Cancelled, LongJob } from '../LongJob';
+import { between, followJob, type Advance, type Cancelled, type LongJob } from '../LongJob';
 import type { Services } from '../Services';
 
 import { findFileFlaw, findTextFlaw } from './steps/hashChecks';
 import { inNewFolder } from './steps/inNewFolder';
-import { between, followJob, type Advance } from './steps/progress';
 import { StagingArea } from './steps/StagingArea';
 import { unpack } from './steps/unpack';
 

@@ -79,5 +79,6 @@ export async function createCase(
     await insertCase(services, records, claim);
     return insertEvidence(services, records, item, itemMetByReceipt(claim.type));
   });
+  await services.device.files.release(receipt.photo.uri).catch(services.device.system.logFault);
   return claim;
 }

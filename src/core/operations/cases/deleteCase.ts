@@ -1,7 +1,7 @@
 import { inDocuments } from '@/core/logic/paths';
 
 import { filesOfEvidence } from '../evidence/deleteEvidence';
-import { discardFiles } from '../files/discardFiles';
+import { removeRemains } from '../files/removeRemains';
 import { reconcileNotifications } from '../reminders/reconcileNotifications';
 import type { Services } from '../Services';
 
@@ -17,5 +17,5 @@ export async function deleteCase(services: Services, caseId: string): Promise<vo
     ];
   });
   await reconcileNotifications(services);
-  await discardFiles(services, files);
+  await removeRemains(services, files);
 }

@@ -3,11 +3,12 @@ import type { Case } from '@/core/models/Case';
 import type { Message } from '@/core/models/Message';
 import type { MoneyEntry } from '@/core/models/MoneyEntry';
 import type { Reminder } from '@/core/models/Reminder';
+import type { Settings } from '@/core/models/Settings';
 import type { SupportPromise } from '@/core/models/SupportPromise';
 
 import type { Services } from '../Services';
 
-/** A case with its small parts. Evidence and events can be large, and are read when shown. */
+/** What a case's screens share. Evidence and events can be large, and are read when shown. */
 export interface OpenedCase {
   claim: Case;
   entries: MoneyEntry[];
@@ -15,6 +16,7 @@ export interface OpenedCase {
   promises: SupportPromise[];
   reminders: Reminder[];
   messages: Message[];
+  settings: Settings;
 }
 
 export function openCase({ storage }: Services, caseId: string): Promise<OpenedCase | null> {
@@ -29,6 +31,7 @@ export function openCase({ storage }: Services, caseId: string): Promise<OpenedC
       promises: await records.promises.ofCase(caseId),
       reminders: await records.reminders.ofCase(caseId),
       messages: await records.messages.ofCase(caseId),
+      settings: await records.settings.get(),
     };
   });
 }

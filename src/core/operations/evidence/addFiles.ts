@@ -46,6 +46,7 @@ export async function addFiles(
         refuse(`${nameOf(file)} could not be read or saved. The phone may be out of space.`),
       );
     }
+    await services.device.files.release(file.uri).catch(services.device.system.logFault);
   }
   startOcr(services);
   return outcomes;

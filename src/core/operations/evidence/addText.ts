@@ -16,5 +16,6 @@ export async function addText(
     return refuse(`The text is longer than ${countOf(MAX_TEXT_LENGTH, 'character')}.`);
   }
   const item = await textEvidence(services, caseId, fields);
+  if (!item.text) return refuse('The text is empty.');
   return services.storage.write((records) => insertEvidence(services, records, item, proofItem));
 }

@@ -3,8 +3,8 @@ import { inDocuments } from '@/core/logic/paths';
 import { hasFile, type Evidence } from '@/core/models/Evidence';
 
 import { touchCase } from '../cases/touchCase';
-import { discardFiles } from '../files/discardFiles';
 import { imageCopyPaths } from '../files/imageCopies';
+import { removeRemains } from '../files/removeRemains';
 import type { Services } from '../Services';
 
 export function filesOfEvidence(item: Evidence): AppPath[] {
@@ -17,5 +17,5 @@ export async function deleteEvidence(services: Services, item: Evidence): Promis
     await records.evidence.remove(item.id);
     await touchCase(records, item.caseId);
   });
-  await discardFiles(services, filesOfEvidence(item));
+  await removeRemains(services, filesOfEvidence(item));
 }

@@ -10,6 +10,7 @@ import type { Services } from '../Services';
 /** Fills a template from the case. Nothing is stored until the message is saved. */
 export async function draftMessage(
   { device, storage }: Services,
+  id: string,
   caseId: string,
   templateId: TemplateId,
 ): Promise<Message> {
@@ -23,7 +24,7 @@ export async function draftMessage(
     localeTag: device.system.locale().tag,
   }));
   return {
-    id: device.crypto.randomId(),
+    id,
     caseId,
     templateId,
     body: fillTemplate(TEMPLATES[templateId].body, letterValues(facts)),

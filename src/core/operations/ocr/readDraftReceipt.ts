@@ -11,15 +11,18 @@ import { recognizeImage } from './recognizeImage';
 /** A photo that waits in the cache for the case that is being started from it. */
 export interface DraftReceipt {
   status: 'read';
+  photo: PickedFile;
   file: StagedFile;
   /** Null when the recogniser failed. The photo is still worth keeping. */
   text: string | null;
   reading: ReceiptReading;
 }
 
+/** A total that is printed without a sign is taken to be in the given currency. */
 export async function readDraftReceipt(
   services: Services,
   photo: PickedFile,
+  currency: string,
 ): Promise<DraftReceipt | Refusal> {
   const { system } = services.device;
   const file = await stageFile(services, photo);
@@ -33,5 +36,6 @@ export async function readDraftReceipt(
     system.logFault(fault);
     return null;
   });
-  return { status: 'read', file, text, reading: readReceipt(text ?? '', system.locale()) };
+  const reading = readReceipt(text ?? '', { ...system.locale(), currency });
+  return { status: 'read', photo, file, text, reading };
 }

@@ -12,10 +12,14 @@ import type { Services } from '../Services';
 /** The system's id for each reminder that has a notification. */
 type NotificationIds = Map<string, string>;
 
-async function plan(records: Records, reminders: Reminder[]): Promise<PlannedNotification[]> {
+async function plan(
+  records: Records,
+  reminders: Reminder[],
+  held: PlannedNotification[],
+): Promise<PlannedNotification[]> {
   const { lockEnabled } = await records.settings.get();
   const planned: PlannedNotification[] = [];
-  for (const reminder of remindersToSchedule(reminders, new Date())) {
+  for (const reminder of remindersToSchedule(reminders, held, new Date())) {
     const claim = await records.cases.get(reminder.caseId);
     planned.push(notificationFor(reminder, claim, lockEnabled));
   }
@@ -25,10 +29,9 @@ async function plan(records: Records, reminders: Reminder[]): Promise<PlannedNot
 async function carryOut(
   { device }: Services,
   planned: PlannedNotification[],
+  held: PlannedNotification[],
 ): Promise<NotificationIds> {
   const { notifications, system } = device;
-  const held = await notifications.scheduled();
-
   for (const old of held) {
     if (planned.some((wanted) => isSameNotification(wanted, old))) continue;
     await notifications.cancel(old.id).catch(system.logFault);
@@ -65,12 +68,14 @@ async function saveIds(
 }
 
 async function reconcile(services: Services): Promise<void> {
-  const isAllowed = (await services.device.notifications.permission()) === 'granted';
+  const { notifications } = services.device;
+  const isAllowed = (await notifications.permission()) === 'granted';
+  const held = await notifications.scheduled();
   const { reminders, planned } = await services.storage.read(async (records) => {
     const unsettled = await records.reminders.unsettled();
-    return { reminders: unsettled, planned: isAllowed ? await plan(records, unsettled) : [] };
+    return { reminders: unsettled, planned: isAllowed ? await plan(records, unsettled, held) : [] };
   });
-  await saveIds(services, reminders, await carryOut(services, planned));
+  await saveIds(services, reminders, await carryOut(services, planned, held));
 }
 
 /**

@@ -10,7 +10,14 @@ import { omissionWarnings } from '@/core/logic/report/PreparedExhibit';
 import { reportFileName } from '@/core/logic/report/reportFileName';
 import type { Report } from '@/core/models/Report';
 
-import type { Cancelled, LongJob } from '../LongJob';
+import {
+  between,
+  followJob,
+  unlessCancelled,
+  type Advance,
+  type Cancelled,
+  type LongJob,
+} from '../LongJob';
 import type { Services } from '../Services';
 
 import { prepareExhibits } from './steps/prepareExhibits';
@@ -25,20 +32,12 @@ export interface ExportedReport {
   warnings: string[];
 }
 
-/** A step's share of the job. A step stops early when the job is cancelled. */
-function partOf(job: LongJob, from: number, to: number): LongJob {
-  return {
-    signal: job.signal,
-    onProgress: (fraction) => job.onProgress(from + fraction * (to - from)),
-  };
-}
-
-export async function exportReport(
+async function makeReport(
   services: Services,
   caseId: string,
   choices: ReportChoices,
-  job: LongJob,
-): Promise<ExportedReport | Refusal | Cancelled> {
+  advance: Advance,
+): Promise<ExportedReport | Refusal> {
   const { crypto, system } = services.device;
   const source = await readReportSource(services, caseId);
   const chosen = chooseEvidence(source, choices);
@@ -54,18 +53,21 @@ export async function exportReport(
   const paper = paperFor(system.locale().country);
   const pdf = await startPdf(paper);
   const copyKind = choices.smallerFile ? 'compactPage' : 'page';
-  const exhibits = await prepareExhibits(services, pdf, chosen, copyKind, partOf(job, 0, 0.4));
-  if (job.signal.aborted) return { status: 'cancelled' };
-
+  const exhibits = await prepareExhibits(services, pdf, chosen, copyKind, between(0, 0.4, advance));
   const draft = { contents, contentSha256, exhibits, fileName, paper, now };
-  await printPages(services, pdf, draft, partOf(job, 0.4, 0.85));
-  if (job.signal.aborted) return { status: 'cancelled' };
-
-  job.onProgress(0.95);
+  await printPages(services, pdf, draft, between(0.4, 0.9, advance));
   const finished = await pdf.finish(contents.case.title, contentsJson, contentSha256);
-  if (job.signal.aborted) return { status: 'cancelled' };
+  await advance(1);
 
   const report = await storeReport(services, finished, { caseId, fileName, contentSha256 });
-  job.onProgress(1);
   return { status: 'exported', report, warnings: omissionWarnings(exhibits) };
+}
+
+export function exportReport(
+  services: Services,
+  caseId: string,
+  choices: ReportChoices,
+  job: LongJob,
+): Promise<ExportedReport | Refusal | Cancelled> {
+  return unlessCancelled(makeReport(services, caseId, choices, followJob(job)));
 }

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { LinkRow } from '@/components/controls/LinkRow';
-import { Row } from '@/components/layout/Row';
 import { ProgressDialog } from '@/components/overlays/ProgressDialog';
 import { Sheet } from '@/components/overlays/Sheet';
+import { LinkRow } from '@/components/rows/LinkRow';
+import { Row } from '@/components/rows/Row';
 import { IconTile } from '@/components/ui/IconTile';
 import { formatMoment } from '@/core/logic/dates/formatDate';
 import { formatSize } from '@/core/logic/text/wording';
@@ -12,9 +12,9 @@ import type { Instant } from '@/core/models/fields';
 import { exportBackup, type BackupFile } from '@/core/operations/backup/exportBackup';
 import { saveBackupToFolder } from '@/core/operations/backup/saveBackupToFolder';
 import { shareBackup } from '@/core/operations/backup/shareBackup';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
-import { useLongJob } from '@/hooks/useLongJob';
+import { useAction } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
+import { useLongJob } from '@/hooks/actions/useLongJob';
 import { useNow, useServices } from '@/hooks/useRuntime';
 
 function BackupReady({ backup, onClose }: { backup: BackupFile; onClose(): void }): ReactNode {
@@ -34,7 +34,7 @@ function BackupReady({ backup, onClose }: { backup: BackupFile; onClose(): void 
     </>
   );
   return (
-    <Sheet title="Your backup is ready to put away" onClose={onClose} footer={footer}>
+    <Sheet title="Keep your backup safe" onClose={onClose} footer={footer}>
       <Row
         isStrong
         title={backup.fileName}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { LinkRow } from '@/components/controls/LinkRow';
-import { Row } from '@/components/layout/Row';
 import { ProgressDialog } from '@/components/overlays/ProgressDialog';
 import { Sheet } from '@/components/overlays/Sheet';
+import { LinkRow } from '@/components/rows/LinkRow';
+import { Row } from '@/components/rows/Row';
 import { IconTile } from '@/components/ui/IconTile';
 import { formatMoment } from '@/core/logic/dates/formatDate';
 import { countOf, listInWords } from '@/core/logic/text/wording';
@@ -44,7 +44,7 @@ export function ImportBackupRow(): ReactNode {
       />
       <ProgressDialog job={running} />
       {staged && (
-        <Sheet title="The backup is whole" onClose={abandon} footer={footer}>
+        <Sheet title="Import this backup?" onClose={abandon} footer={footer}>
           <Row
             isStrong
             title={`Made ${formatMoment(staged.createdAt, now)}`}
@@ -53,7 +53,7 @@ export function ImportBackupRow(): ReactNode {
           />
           <Row
             ink="muted"
-            title="Merge adds what this phone lacks and keeps what it has. Replace deletes what it has first."
+            title="Merge adds the backup to your cases. Replace deletes your cases first."
           />
         </Sheet>
       )}

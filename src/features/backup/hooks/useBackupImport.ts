@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { countOf } from '@/core/logic/text/wording';
 import { discardStagedBackup } from '@/core/operations/backup/discardStagedBackup';
-import { importBackup } from '@/core/operations/backup/importBackup';
+import { importBackup, type Imported } from '@/core/operations/backup/importBackup';
 import { stageBackup, type StagedBackup } from '@/core/operations/backup/stageBackup';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
-import { useLongJob, type RunningJob } from '@/hooks/useLongJob';
+import { useAction } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
+import { useLongJob, type RunningJob } from '@/hooks/actions/useLongJob';
 import { useServices } from '@/hooks/useRuntime';
 import type { Question } from '@/store/appStore';
 
@@ -27,7 +27,11 @@ interface BackupImport {
   abandon(): void;
 }
 
-function describeImport(addedCases: number, addedRecords: number): string {
+function describeImport({ addedCases, addedRecords, foreignEntries }: Imported): string {
+  if (foreignEntries > 0) {
+    const entries = countOf(foreignEntries, 'charge or refund', 'charges or refunds');
+    return `Backup merged, without ${entries} in a currency that the case no longer has.`;
+  }
   if (addedCases > 0) return `Backup imported, with ${countOf(addedCases, 'case')}.`;
   return addedRecords > 0 ? 'Backup merged into your cases.' : 'The backup held nothing new.';
 }
@@ -53,8 +57,7 @@ export function useBackupImport(): BackupImport {
       if (!staged || (mode === 'replace' && !(await confirm(REPLACE_EVERYTHING)))) return;
       setStaged(null);
       const outcome = await follow('Importing', (job) => importBackup(services, staged, mode, job));
-      if (outcome.status === 'imported')
-        succeed(describeImport(outcome.addedCases, outcome.addedRecords));
+      if (outcome.status === 'imported') succeed(describeImport(outcome));
     },
   );
 

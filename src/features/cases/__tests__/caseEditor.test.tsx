@@ -107,14 +107,29 @@ describe('the case editor', () => {
     expect(screen.getByText('No cases yet')).toBeOnTheScreen();
   });
 
-  it('says that a save failed, and keeps what was typed', async () => {
-    const phone = await startCase();
-    jest.spyOn(phone.device.database, 'run').mockRejectedValueOnce(new Error('Disk full'));
+  describe('when a save fails', () => {
+    beforeEach(async () => {
+      const phone = await startCase();
+      jest.spyOn(phone.device.database, 'run').mockRejectedValueOnce(new Error('Disk full'));
+      await tap('Save');
+    });
+
+    it('says so', () => {
+      expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+    });
+
+    it('keeps what was typed', () => {
+      expect(screen.getByLabelText('Title')).toHaveDisplayValue('Broken kettle');
+    });
+  });
+
+  it('takes the currency from a sign typed with the amount', async () => {
+    const phone = await startCase({ locale: LOCALES.us });
+    await type('Amount', '€49.99');
 
     await tap('Save');
 
-    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Broken kettle');
+    expect(await phone.rows('cases')).toMatchObject([{ amountMinor: 4999, currency: 'EUR' }]);
   });
 
   it('offers a reminder ahead of a new deadline', async () => {
@@ -174,5 +189,16 @@ describe('the status selector', () => {
     await choose('Status', 'Waiting');
 
     expect(screen.getByRole('button', { name: 'Status: Waiting' })).toBeOnTheScreen();
+  });
+});
+
+describe('a case’s details', () => {
+  it('show its notes without the editor', async () => {
+    await openCaseAt('', { cases: [aCase({ notes: 'Ask for Dana' })] });
+
+    await tap('More actions');
+    await tap('Details');
+
+    expect(screen.getByText('Ask for Dana')).toBeOnTheScreen();
   });
 });

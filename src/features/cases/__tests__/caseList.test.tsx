@@ -69,10 +69,19 @@ describe('the case list', () => {
     expect(screen.getByRole('button', { name: /Broken kettle/ })).toHaveTextContent(/€39.99/);
   });
 
-  it('sums up what is owed and what was won back', async () => {
-    await openApp({ cases: [aCase()], moneyEntries: [aMoneyEntry({ kind: 'refund' })] });
+  it.each([
+    ['owed', '€69.98'],
+    ['won back', '€30.00'],
+  ])('sums up what is %s across cases', async (_what, sum) => {
+    const other = anotherCase();
+    const refunds = [
+      aMoneyEntry({ kind: 'refund', amountMinor: 1000 }),
+      aMoneyEntry({ kind: 'refund', amountMinor: 2000, caseId: other.id }),
+    ];
 
-    expect(screen.getAllByText(/^(Still owed to you|Won back)$/)).toHaveLength(2);
+    await openApp({ cases: [aCase(), other], moneyEntries: refunds });
+
+    expect(screen.getByText(sum)).toBeOnTheScreen();
   });
 
   it('has no summary while no money is involved', async () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Text } from '@/components/ui/Text';
+import { Sum } from '@/components/ui/Sum';
 import type { Balance } from '@/core/logic/money/balance';
 import { useMoney } from '@/hooks/useLocale';
 
@@ -17,11 +17,11 @@ export function CaseAmount({ balance, currency, variant }: Props): ReactNode {
 
   const { outstandingMinor, refundedMinor } = balance;
   if (outstandingMinor > 0 || refundedMinor === 0) {
-    return <Text variant={variant}>{money(outstandingMinor)}</Text>;
+    return <Sum variant={variant}>{money(outstandingMinor)}</Sum>;
   }
   return (
-    <Text variant={variant} ink="accent">
+    <Sum variant={variant} ink="accent">
       {money(refundedMinor)} back
-    </Text>
+    </Sum>
   );
 }

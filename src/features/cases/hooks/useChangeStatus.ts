@@ -1,12 +1,11 @@
 import { countOf } from '@/core/logic/text/wording';
 import { isActive, type CaseStatus } from '@/core/models/Case';
 import { changeStatus } from '@/core/operations/cases/changeStatus';
-import { useAction, type Action } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useAction, type Action } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useServices, useUi } from '@/hooks/useRuntime';
 import type { Question } from '@/store/appStore';
-
-import { useCurrentCase } from './useCurrentCase';
 
 function aboutReminders(count: number): Question {
   return {

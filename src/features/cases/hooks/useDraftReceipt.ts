@@ -1,18 +1,20 @@
 import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
 
 import type { PickedFile } from '@/core/interfaces/Capture';
+import type { Refusal } from '@/core/logic/refusal';
 import { listInWords } from '@/core/logic/text/wording';
 import type { CaseFields } from '@/core/operations/cases/createCase';
 import { discardFiles } from '@/core/operations/files/discardFiles';
 import { readDraftReceipt, type DraftReceipt } from '@/core/operations/ocr/readDraftReceipt';
 import type { Services } from '@/core/operations/Services';
-import { useAction, type Action } from '@/hooks/useAction';
+import { useAction, type Action } from '@/hooks/actions/useAction';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocale } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useRuntime';
 
-import { fillsFrom, type TypedCase } from '../caseForm';
+import type { TypedCase } from '../caseForm';
+import { fillsFrom } from '../receiptFills';
 
 type PendingDraft = Promise<DraftReceipt | null>;
 
@@ -20,7 +22,7 @@ export interface ReceiptStart {
   read: Action<[PickedFile]>;
   /** What the receipt gave, in a sentence. Null until one has been read. */
   summary: string | null;
-  /** Waits for a reading that is under way, so that an early Save does not read the photo twice. */
+  /** Waits until a reading that is under way has filled in the form. */
   settled(): PendingDraft;
 }
 
@@ -41,27 +43,28 @@ export function useDraftReceipt(form: UseFormReturn<TypedCase, unknown, CaseFiel
   const [summary, setSummary] = useState<string | null>(null);
   const pending = useRef<PendingDraft>(Promise.resolve(null));
   useEffect(() => () => void discard(services, pending.current), [services]);
+  useAnnouncement(summary);
 
-  const fillIn = ({ reading }: DraftReceipt): void => {
+  const fillIn = async (photo: PickedFile): Promise<DraftReceipt | Refusal> => {
+    const draft = await readDraftReceipt(services, photo, form.getValues('currency'));
+    if (draft.status === 'refused') return draft;
+
     const isCurrencyChosen = form.getFieldState('currency').isDirty;
-    const fills = fillsFrom(reading, form.getValues(), { isCurrencyChosen, decimalMark });
-    for (const { field, value } of fills)
+    const fills = fillsFrom(draft.reading, form.getValues(), { isCurrencyChosen, decimalMark });
+    for (const { field, value } of fills) {
       form.setValue(field, value, { shouldDirty: true, shouldValidate: true });
-
-    const sentence = summarise(fills.flatMap((fill) => fill.name ?? []));
-    setSummary(sentence);
-    AccessibilityInfo.announceForAccessibility(sentence);
+    }
+    setSummary(summarise(fills.flatMap((fill) => fill.name ?? [])));
+    return draft;
   };
 
-  const read = useAction('The receipt could not be opened.', async (photo: PickedFile) => {
-    const reading = readDraftReceipt(services, photo);
-    pending.current = reading.then(
+  const read = useAction('The receipt could not be opened.', (photo: PickedFile) => {
+    const filling = fillIn(photo);
+    pending.current = filling.then(
       (outcome) => (outcome.status === 'read' ? outcome : null),
       () => null,
     );
-    const outcome = await reading;
-    if (outcome.status === 'read') fillIn(outcome);
-    return outcome;
+    return filling;
   });
 
   return { read, summary, settled: () => pending.current };

@@ -5,10 +5,9 @@ import { GoneScreen } from '@/components/layout/GoneScreen';
 import { TopBar } from '@/components/layout/TopBar';
 import { ListSkeleton } from '@/components/skeletons/ListSkeleton';
 import { openCase } from '@/core/operations/cases/openCase';
+import { CurrentCaseContext } from '@/hooks/useCurrentCase';
 import { useQuery } from '@/hooks/useQuery';
 import { ScreenStack } from '@/navigation/ScreenStack';
-
-import { CurrentCaseContext } from '../hooks/useCurrentCase';
 
 /** Loads the case for every screen under it. */
 export function CaseLayout(): ReactNode {

@@ -4,13 +4,13 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { deadlineOffer } from '@/core/logic/reminders/offers';
 import { updateCase } from '@/core/operations/cases/updateCase';
 import { useOfferReminder } from '@/features/reminders/hooks/useOfferReminder';
-import { useEditor } from '@/hooks/useEditor';
+import { useEditor } from '@/hooks/actions/useEditor';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useLocale } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useRuntime';
 
 import { caseFormSchema, typedCase } from '../caseForm';
 import { CaseFormFields } from '../components/editor/CaseFormFields';
-import { useCurrentCase } from '../hooks/useCurrentCase';
 
 export function EditCaseScreen(): ReactNode {
   const services = useServices();

@@ -10,9 +10,8 @@ export function HomeScreen(): ReactNode {
   if (!useWindowLayout().isSplit) return <CaseListScreen />;
   return (
     <EmptyState
-      icon="arrow-left"
-      title="No case is open"
-      message="A case’s evidence, promises and next steps appear here."
+      title="Your case opens here"
+      message="With its evidence, promises and next steps."
     />
   );
 }

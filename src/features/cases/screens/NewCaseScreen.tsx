@@ -7,10 +7,10 @@ import { createCase } from '@/core/operations/cases/createCase';
 import { getSettings } from '@/core/operations/settings/getSettings';
 import { useFileDelivery } from '@/features/inbox/hooks/useFileDelivery';
 import { useOfferReminder } from '@/features/reminders/hooks/useOfferReminder';
-import { useEditor } from '@/hooks/useEditor';
+import { useEditor } from '@/hooks/actions/useEditor';
 import { useLocale } from '@/hooks/useLocale';
 import { useQuery } from '@/hooks/useQuery';
-import { useServices } from '@/hooks/useRuntime';
+import { useServices, useUi } from '@/hooks/useRuntime';
 import { routes } from '@/navigation/routes';
 
 import { blankCase, caseFormSchema } from '../caseForm';
@@ -22,18 +22,21 @@ function NewCaseForm({ currency }: { currency: string }): ReactNode {
   const { from } = useLocalSearchParams();
   const services = useServices();
   const offerReminder = useOfferReminder();
+  const delivery = useUi((state) => state.delivery);
   const fileDelivery = useFileDelivery();
 
   const { form, save } = useEditor({
     schema: caseFormSchema(useLocale()),
     initial: blankCase(currency),
+    waitFor: () => receipt.settled(),
     save: async (fields, finish) => {
-      const claim = await createCase(services, fields, await receipt.settled());
+      const draft = await receipt.settled();
+      const claim = await createCase(services, fields, draft);
       finish(() => {
         if (from === 'inbox') router.back();
         router.replace(routes.case(claim.id));
       });
-      if (from === 'inbox') await fileDelivery(claim.id);
+      if (from === 'inbox') await fileDelivery(claim.id, draft?.photo);
       offerReminder(deadlineOffer(claim, null));
     },
   });
@@ -41,7 +44,11 @@ function NewCaseForm({ currency }: { currency: string }): ReactNode {
 
   return (
     <FormScreen title="New case" save={save}>
-      {from !== 'inbox' && <ReceiptStarter receipt={receipt} asksAtOnce={from === 'receipt'} />}
+      <ReceiptStarter
+        receipt={receipt}
+        asksAtOnce={from === 'receipt'}
+        shared={from === 'inbox' ? delivery : null}
+      />
       <CaseFormFields control={form.control} />
     </FormScreen>
   );

@@ -71,7 +71,7 @@ describe('a tile', () => {
     phone.device.recognizer.recognize.mockRejectedValueOnce(new Error('Out of memory'));
     await addFiles(phone, { 'receipt.jpg': RECEIPT });
 
-    await tap('Retry');
+    await tap(/^Retry/);
 
     expect(await phone.rows('evidence')).toMatchObject([{ ocrState: 'done' }]);
   });

@@ -26,6 +26,12 @@ async function openReceipt(claim = aCase()) {
   return { phone, item: await open(phone, RECEIPT, ALREADY_READ) };
 }
 
+async function openEmail(text, claim = aCase()) {
+  const email = anEmail({ text });
+  const setup = { cases: [claim], evidence: [email] };
+  return { phone: await openCaseAt(`evidence/item?evidenceId=${email.id}`, setup) };
+}
+
 describe('evidence detail', () => {
   it('changes the kind, caption and date, and nothing else', async () => {
     const { phone, item } = await openReceipt();
@@ -95,12 +101,27 @@ describe('evidence detail', () => {
   });
 
   it('finds the order reference in a pasted e-mail', async () => {
-    const email = anEmail({ text: 'Thank you for shopping.\nOrder number: ORD-99-44718' });
-    const phone = await openCaseAt(`evidence/item?evidenceId=${email.id}`, { evidence: [email] });
+    const { phone } = await openEmail('Thank you for shopping.\nOrder number: ORD-99-44718');
 
     await tap('Add reference to the case');
 
     expect(await phone.rows('cases')).toMatchObject([{ reference: 'ORD-99-44718' }]);
+  });
+
+  it('keeps the case’s currency for a total without a sign', async () => {
+    const { phone } = await openEmail('Total 4800', aCase({ amountMinor: null, currency: 'JPY' }));
+
+    await tap('Add amount to the case');
+
+    expect(await phone.rows('cases')).toMatchObject([{ amountMinor: 4800, currency: 'JPY' }]);
+  });
+
+  it('shows the end of a long e-mail on "Read all"', async () => {
+    await openEmail(`${'We value your custom.\n'.repeat(150)}Your refund is refused.`);
+
+    await tap('Read all');
+
+    expect(screen.getByText(/Your refund is refused\.$/)).toBeOnTheScreen();
   });
 
   it('says when nothing can open a PDF', async () => {

@@ -37,6 +37,7 @@ export function EvidenceImage({
       recyclingKey={item.id}
       // Its disk cache would keep pictures of evidence that has been deleted.
       cachePolicy="memory"
+      allowDownscaling={copy === 'tile'}
       contentFit={copy === 'tile' ? 'cover' : 'contain'}
       contentPosition={copy === 'tile' ? 'top' : 'center'}
       style={StyleSheet.absoluteFill}

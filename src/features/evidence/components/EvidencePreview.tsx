@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { Tappable } from '@/components/controls/Tappable';
-import { Row } from '@/components/layout/Row';
+import { Row } from '@/components/rows/Row';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { formatSize } from '@/core/logic/text/wording';
+import { formatSize, shorten } from '@/core/logic/text/wording';
 import {
   evidenceTitle,
   isImage,
@@ -17,22 +18,22 @@ import {
   type ImageEvidence,
   type PdfEvidence,
 } from '@/core/models/Evidence';
-import { useCopy } from '@/hooks/useCopy';
-import { useViewPdf } from '@/hooks/useViewPdf';
+import { useCopy } from '@/hooks/actions/useCopy';
+import { useViewPdf } from '@/hooks/actions/useViewPdf';
 import { routes } from '@/navigation/routes';
 import { corner, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
 import { EvidenceImage } from './EvidenceImage';
 
-const HEIGHT = 280;
+const PREVIEW_LENGTH = 500;
 
 function ImagePreview({ item }: { item: ImageEvidence }): ReactNode {
   const backgroundColor = usePalette().inset;
   return (
     <Tappable
       aria-label="Enlarge image"
-      onPress={() => router.navigate(routes.image(item.caseId, item.id))}
+      onPress={() => router.navigate(routes.fullView(item.caseId, item.id))}
       style={[styles.image, { backgroundColor }]}
     >
       <EvidenceImage item={item} copy="page" />
@@ -59,14 +60,25 @@ function PdfPreview({ item }: { item: PdfEvidence }): ReactNode {
   );
 }
 
-function TextPreview({ text }: { text: string }): ReactNode {
+function TextPreview({ item }: { item: Evidence }): ReactNode {
   const copy = useCopy();
+  const text = item.text ?? '';
+  const isLong = text.length > PREVIEW_LENGTH;
   return (
     <Card isFlush>
-      <ScrollView nestedScrollEnabled style={styles.text}>
-        <Text selectable>{text}</Text>
-      </ScrollView>
-      <Button look="text" icon="content-copy" label="Copy text" onPress={() => copy(text)} />
+      <Text selectable style={styles.text}>
+        {isLong ? shorten(text, PREVIEW_LENGTH) : text}
+      </Text>
+      <ButtonRow>
+        {isLong && (
+          <Button
+            look="text"
+            label="Read all"
+            onPress={() => router.navigate(routes.fullView(item.caseId, item.id))}
+          />
+        )}
+        <Button look="text" icon="content-copy" label="Copy text" onPress={() => copy(text)} />
+      </ButtonRow>
     </Card>
   );
 }
@@ -74,11 +86,11 @@ function TextPreview({ text }: { text: string }): ReactNode {
 export function EvidencePreview({ item }: { item: Evidence }): ReactNode {
   if (isImage(item)) return <ImagePreview item={item} />;
   if (isPdf(item)) return <PdfPreview item={item} />;
-  return <TextPreview text={item.text ?? ''} />;
+  return <TextPreview item={item} />;
 }
 
 const styles = StyleSheet.create({
-  image: { height: HEIGHT, borderRadius: corner.card },
+  image: { height: 280, borderRadius: corner.card },
   zoomHint: { position: 'absolute', end: space.sm, bottom: space.sm },
-  text: { maxHeight: HEIGHT, margin: space.md, marginBottom: space.xs },
+  text: { margin: space.md, marginBottom: space.xs },
 });

@@ -52,7 +52,7 @@ export function EvidenceTile({ item }: { item: Evidence }): ReactNode {
         <Thumbnail item={item} />
         <Divider />
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={2}>
             {evidenceTitle(item)}
           </Text>
           <Text variant="small" ink="muted">
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1, justifyContent: 'flex-start' },
   thumbnail: { minHeight: 128 },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  words: { margin: space.sm + space.xs },
+  words: { margin: space.inner },
 });

@@ -1,17 +1,20 @@
 import { useMemo, type ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { Row } from '@/components/layout/Row';
 import { Section } from '@/components/layout/Section';
+import { Row } from '@/components/rows/Row';
 import { detailsLacking, type FoundDetail } from '@/core/logic/cases/foundDetails';
 import { readReceipt } from '@/core/logic/receipts/readReceipt';
 import type { Evidence } from '@/core/models/Evidence';
 import { updateCase } from '@/core/operations/cases/updateCase';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useAction } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useLocale } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useRuntime';
+
+// The details stand near the start, and reading is done while the screen opens.
+const READ_LENGTH = 10_000;
 
 /** Details in the item's text that the case lacks, each added with one tap. */
 export function FoundDetails({ item }: { item: Evidence }): ReactNode {
@@ -22,7 +25,11 @@ export function FoundDetails({ item }: { item: Evidence }): ReactNode {
 
   const isUsersOwnWords = item.kind === 'note' || item.kind === 'callSummary';
   const text = isUsersOwnWords ? null : (item.ocrText ?? item.text);
-  const reading = useMemo(() => readReceipt(text ?? '', locale), [text, locale]);
+  const { currency } = claim;
+  const reading = useMemo(
+    () => readReceipt(text?.slice(0, READ_LENGTH) ?? '', { ...locale, currency }),
+    [text, locale, currency],
+  );
   const details = detailsLacking(claim, reading, {
     isCurrencyFixed: entries.length > 0,
     localeTag: locale.tag,

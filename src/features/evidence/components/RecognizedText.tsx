@@ -5,7 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import { TextField } from '@/components/form/TextField';
 import type { Evidence } from '@/core/models/Evidence';
-import { useCopy } from '@/hooks/useCopy';
+import { useCopy } from '@/hooks/actions/useCopy';
 import { space } from '@/theme/scales';
 
 import type { EvidenceEditor } from '../hooks/useEvidenceEditor';

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/overlays/MenuSheet';
 import { isImage, type Evidence } from '@/core/models/Evidence';
 import { shareEvidence, shareOriginal } from '@/core/operations/evidence/shareEvidence';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/actions/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useServices } from '@/hooks/useRuntime';
 
@@ -25,7 +25,7 @@ export function ShareEvidenceButton({ item }: { item: Evidence }): ReactNode {
     {
       icon: 'file-certificate-outline',
       label: 'Share original',
-      detail: 'The exact file, to prove its hash. It may carry the photo’s location.',
+      detail: 'The untouched file, which matches its hash. It may carry the photo’s location.',
       onPress: () => share.run(shareOriginal),
     },
   ];

@@ -7,8 +7,8 @@ import { refuse } from '@/core/logic/refusal';
 import type { ProofItem } from '@/core/models/ProofLink';
 import { addFiles } from '@/core/operations/evidence/addFiles';
 import { countEvidence } from '@/core/operations/evidence/readEvidence';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/actions/useAction';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useServices } from '@/hooks/useRuntime';
 import { routes } from '@/navigation/routes';
 

@@ -1,5 +1,5 @@
 import type { PickedFile } from '@/core/interfaces/Capture';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useFeedback } from '@/hooks/actions/useFeedback';
 import { useServices } from '@/hooks/useRuntime';
 import type { Question } from '@/store/appStore';
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { evidenceSchema, type Evidence } from '@/core/models/Evidence';
 import { typedOptionalText, typedText } from '@/core/models/fields';
 import { editEvidence } from '@/core/operations/evidence/editEvidence';
-import { useEditor, type Editor } from '@/hooks/useEditor';
+import { useEditor, type Editor } from '@/hooks/actions/useEditor';
 import { useServices } from '@/hooks/useRuntime';
 
 const { shape } = evidenceSchema;

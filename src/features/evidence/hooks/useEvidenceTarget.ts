@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { isProofItem } from '@/core/models/ProofLink';
 import type { EvidenceTarget } from '@/core/operations/evidence/insertEvidence';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 
 export function useEvidenceTarget(): EvidenceTarget {
   const { proofItem } = useLocalSearchParams();

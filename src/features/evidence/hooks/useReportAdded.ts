@@ -1,6 +1,6 @@
 import { isRefusal } from '@/core/logic/refusal';
 import type { AddOutcome } from '@/core/operations/evidence/insertEvidence';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useFeedback } from '@/hooks/actions/useFeedback';
 
 /** Tells the user which items were not added, and why. */
 export function useReportAdded(): (outcomes: readonly AddOutcome[]) => Promise<void> {

@@ -33,7 +33,7 @@ import { useEvidenceEditor } from '../hooks/useEvidenceEditor';
 function EvidenceDetail({ item }: { item: Evidence }): ReactNode {
   const services = useServices();
   const now = useNow();
-  const { form, save, finish } = useEvidenceEditor(item);
+  const { form, save, leave } = useEvidenceEditor(item);
   const { control } = form;
 
   const actions = (
@@ -42,7 +42,7 @@ function EvidenceDetail({ item }: { item: Evidence }): ReactNode {
       <DeleteButton
         thing="evidence"
         consequence="It is removed from the case and from future reports. This cannot be undone."
-        leave={finish}
+        leave={leave}
         remove={() => deleteEvidence(services, item)}
       />
     </>

@@ -5,7 +5,7 @@ import { CardList } from '@/components/layout/CardList';
 import { MenuSheet } from '@/components/overlays/MenuSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { listEvidence } from '@/core/operations/evidence/readEvidence';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useQuery } from '@/hooks/useQuery';
 import { useWindowLayout } from '@/hooks/useWindowLayout';

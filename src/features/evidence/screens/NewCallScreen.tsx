@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { SwitchRow } from '@/components/controls/SwitchRow';
 import { DayField } from '@/components/form/DayField';
 import { DueDayField } from '@/components/form/DueDayField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
+import { SwitchRow } from '@/components/rows/SwitchRow';
 import { Card } from '@/components/ui/Card';
 import { today } from '@/core/logic/dates/days';
 import { promiseOffer } from '@/core/logic/reminders/offers';
 import { logCall } from '@/core/operations/evidence/logCall';
 import { useOfferReminder } from '@/features/reminders/hooks/useOfferReminder';
-import { useEditor } from '@/hooks/useEditor';
+import { useEditor } from '@/hooks/actions/useEditor';
 import { useServices } from '@/hooks/useRuntime';
 
 import { callFormSchema } from '../callForm';

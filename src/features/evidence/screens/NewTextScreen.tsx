@@ -11,8 +11,8 @@ import { refuse } from '@/core/logic/refusal';
 import { evidenceSchema } from '@/core/models/Evidence';
 import { typedOptionalText, typedText } from '@/core/models/fields';
 import { addText } from '@/core/operations/evidence/addText';
-import { useAction } from '@/hooks/useAction';
-import { useEditor } from '@/hooks/useEditor';
+import { useAction } from '@/hooks/actions/useAction';
+import { useEditor } from '@/hooks/actions/useEditor';
 import { useServices } from '@/hooks/useRuntime';
 
 import { useEvidenceTarget } from '../hooks/useEvidenceTarget';
@@ -72,7 +72,12 @@ export function NewTextScreen(): ReactNode {
         label="Caption"
         placeholder="What it shows"
       />
-      <DayField control={form.control} name="date" label="Date" />
+      <DayField
+        control={form.control}
+        name="date"
+        label="Date"
+        hint="Reports place it on this day."
+      />
     </FormScreen>
   );
 }

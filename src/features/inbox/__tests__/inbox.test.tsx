@@ -39,6 +39,15 @@ describe('sharing into the app', () => {
     expect(screen.getByRole('button', { name: /shot.jpg/ })).toBeOnTheScreen();
   });
 
+  it('can fill in the new case from a shared receipt', async () => {
+    await shareIntoOpenApp();
+    await tap('Start a new case');
+
+    await tap('Fill in from it');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('49.99');
+  });
+
   it('leaves only the list behind the new case', async () => {
     await shareIntoOpenApp();
     await tap('Start a new case');
@@ -65,7 +74,7 @@ describe('sharing into the app', () => {
     phone.device.security.authenticate.mockResolvedValueOnce(false);
     share(phone);
     await launchOn(phone);
-    expect(screen.queryByText('Add to a case')).toBeNull();
+    expect(screen).toHavePathname('/');
 
     await tap('Unlock');
 

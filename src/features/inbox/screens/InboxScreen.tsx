@@ -11,8 +11,8 @@ import type { Delivery } from '@/core/interfaces/Capture';
 import { countOf, listInWords, shorten } from '@/core/logic/text/wording';
 import { CaseCard } from '@/features/cases/components/list/CaseCard';
 import { useCaseList } from '@/features/cases/hooks/useCaseList';
-import { useAction } from '@/hooks/useAction';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useAction } from '@/hooks/actions/useAction';
+import { useLeaveGuard } from '@/hooks/actions/useLeaveGuard';
 import { useUi } from '@/hooks/useRuntime';
 import { routes } from '@/navigation/routes';
 import type { Question } from '@/store/appStore';
@@ -74,5 +74,5 @@ export function InboxScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.sm + space.xs },
+  header: { gap: space.inner },
 });

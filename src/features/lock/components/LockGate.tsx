@@ -1,31 +1,38 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CoveredContext } from '@/components/controls/CoveredContext';
 import { useUi } from '@/hooks/useRuntime';
+import { usePalette } from '@/theme/usePalette';
 
 import { useLockAfterAbsence } from '../hooks/useLockAfterAbsence';
 import { LockScreen } from '../screens/LockScreen';
 
-/** Covers the app while it is locked. The screens stay mounted, so that drafts survive. */
+/**
+ * Covers the app while it is locked, and while it is away, so that nothing shows on return before
+ * the lock does. The screens stay mounted, so that drafts survive.
+ */
 export function LockGate({ children }: PropsWithChildren): ReactNode {
+  const backgroundColor = usePalette().background;
   const isLocked = useUi((state) => state.isLocked);
-  useLockAfterAbsence();
+  const { isAway } = useLockAfterAbsence();
+  const isCovered = isLocked || isAway;
 
   return (
-    <>
+    <View style={[styles.fill, { backgroundColor }]}>
       <View
-        aria-hidden={isLocked}
+        aria-hidden={isCovered}
         collapsable={false}
-        style={[styles.app, isLocked && styles.covered]}
+        style={[styles.fill, isCovered && styles.covered]}
       >
-        {children}
+        <CoveredContext value={isLocked}>{children}</CoveredContext>
       </View>
       {isLocked && <LockScreen />}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  app: { flex: 1 },
+  fill: { flex: 1 },
   covered: { opacity: 0, pointerEvents: 'none' },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { SwitchRow } from '@/components/controls/SwitchRow';
+import { SwitchRow } from '@/components/rows/SwitchRow';
 import { setLock } from '@/core/operations/lock/setLock';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/actions/useAction';
 import { useServices } from '@/hooks/useRuntime';
 
 export function LockSwitch({ isOn }: { isOn: boolean }): ReactNode {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { locksAfterAbsence } from '@/core/logic/lock';
@@ -7,7 +7,8 @@ import { useQuery } from '@/hooks/useQuery';
 import { useServices, useUi } from '@/hooks/useRuntime';
 
 /** While the lock is on, hides the app in the switcher and locks it after a long enough absence. */
-export function useLockAfterAbsence(): void {
+export function useLockAfterAbsence(): { isAway: boolean } {
+  const [isAway, setAway] = useState(false);
   const { security, system } = useServices().device;
   const setLocked = useUi((state) => state.setLocked);
   const isLockOn = useQuery(getSettings)?.lockEnabled;
@@ -20,6 +21,7 @@ export function useLockAfterAbsence(): void {
     if (!isLockOn) return;
     let leftAt: number | null = null;
     return system.onPresenceChange((presence) => {
+      setAway(presence === 'background');
       if (presence === 'background') {
         leftAt ??= Date.now();
         return;
@@ -31,4 +33,6 @@ export function useLockAfterAbsence(): void {
       leftAt = null;
     });
   }, [isLockOn, system, setLocked]);
+
+  return { isAway: isAway && isLockOn === true };
 }

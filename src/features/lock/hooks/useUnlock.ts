@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { requestUnlock } from '@/core/operations/lock/requestUnlock';
-import { useAction, type Action } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useAction, type Action } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
 import { useServices, useUi } from '@/hooks/useRuntime';
 
 /** Shows the system's prompt once by itself, and again each time the action is run. */

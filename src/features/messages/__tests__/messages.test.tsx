@@ -91,6 +91,24 @@ describe('a message', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('is written again when its reply date has gone by unsent', async () => {
+    await openSaved(aMessage({ replyBy: '2026-12-16' }));
+
+    await tap('Write it again');
+
+    expect(screen.getByText(/by 21 January 2027/)).toBeOnTheScreen();
+  });
+
+  it('is signed as soon as the user adds their name', async () => {
+    await openNewLetter();
+    await tap('Add your details');
+    await type('Name', 'Alex Byrne');
+
+    await tap('Save');
+
+    expect(screen.getByText(/Yours faithfully, Alex Byrne$/)).toBeOnTheScreen();
+  });
+
   it('can be reopened and deleted', async () => {
     await openSaved();
 

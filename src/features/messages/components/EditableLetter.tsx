@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
+import { Input } from '@/components/controls/Input';
 import { Tappable } from '@/components/controls/Tappable';
 import { Banner } from '@/components/ui/Banner';
+import { Text } from '@/components/ui/Text';
 import { describeGaps, gapsIn } from '@/core/logic/letters/gaps';
 import { corner, space, textStyles } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
@@ -36,13 +38,17 @@ export function EditableLetter({ body, onChange }: Props): ReactNode {
 
   return (
     <>
-      {gaps && (
+      {gaps ? (
         <Banner icon="alert-outline" hue="amber" text={gaps}>
           <Button look="text" ink="amber" label="Fill in" onPress={fillIn} />
         </Banner>
+      ) : (
+        <Text variant="small" ink="muted">
+          Read it through, and tap it to change anything.
+        </Text>
       )}
       {isEditing ? (
-        <TextInput
+        <Input
           aria-label="Message text"
           multiline
           autoFocus
@@ -58,7 +64,6 @@ export function EditableLetter({ body, onChange }: Props): ReactNode {
             {
               minHeight,
               backgroundColor: palette.card,
-              color: palette.text,
               outlineColor: palette.accent,
             },
           ]}
@@ -80,10 +85,9 @@ export function EditableLetter({ body, onChange }: Props): ReactNode {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'flex-start', padding: space.md, borderRadius: corner.card },
   input: {
-    ...textStyles.body,
+    lineHeight: textStyles.body.lineHeight,
     paddingTop: space.md,
     textAlignVertical: 'top',
-    outlineStyle: 'solid',
     outlineWidth: 2,
   },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Row } from '@/components/layout/Row';
+import { Row } from '@/components/rows/Row';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { DeleteButton } from '@/components/controls/DeleteButton';
-import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { describeSending } from '@/core/logic/letters/replyDate';
 import { TEMPLATE_NAMES, type Message } from '@/core/models/Message';
 import { deleteMessage } from '@/core/operations/messages/deleteMessage';
@@ -14,6 +13,7 @@ import { useNow, useServices } from '@/hooks/useRuntime';
 
 import { useMessageEditor } from '../hooks/useMessageEditor';
 
+import { DraftNotices } from './DraftNotices';
 import { EditableLetter } from './EditableLetter';
 import { LetterText } from './LetterText';
 
@@ -38,6 +38,16 @@ export function MessageEditor({ message }: { message: Message }): ReactNode {
   );
   const footer = (
     <>
+      {!sent && (
+        <View style={styles.ownLine}>
+          <Button
+            look="text"
+            icon="send-check-outline"
+            label="Mark as sent"
+            onPress={act.markSent}
+          />
+        </View>
+      )}
       <Button look="outlined" icon="content-copy" label="Copy" onPress={act.copy} />
       <Button icon="share-variant-outline" label="Share" onPress={act.share} />
     </>
@@ -54,20 +64,14 @@ export function MessageEditor({ message }: { message: Message }): ReactNode {
         </>
       ) : (
         <>
+          <DraftNotices message={message} isUntouched={!stored && body === message.body} />
           <EditableLetter body={body} onChange={setBody} />
-          <Card isFlush>
-            <Row
-              isStrong
-              aria-label="Mark as sent"
-              title="Mark as sent"
-              ink="accent"
-              detail="Do this once it has gone, to follow its reply date."
-              leading={<Icon name="send-check-outline" ink="accent" />}
-              onPress={act.markSent}
-            />
-          </Card>
         </>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  ownLine: { width: '100%' },
+});

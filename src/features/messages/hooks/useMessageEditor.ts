@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { describeGaps } from '@/core/logic/letters/gaps';
 import type { Message } from '@/core/models/Message';
 import { saveMessage } from '@/core/operations/messages/saveMessage';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useAction } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
+import { useLeaveGuard } from '@/hooks/actions/useLeaveGuard';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useServices } from '@/hooks/useRuntime';
 import { routes } from '@/navigation/routes';
 
@@ -24,15 +24,15 @@ interface MessageEditor {
 }
 
 /** Whatever the user does with a message, its current text is saved first. */
-export function useMessageEditor(opened: Message): MessageEditor {
+export function useMessageEditor(message: Message): MessageEditor {
   const services = useServices();
   const { clipboard, sharing } = services.device;
   const { succeed, confirm } = useFeedback();
-  // A new draft is made again after every write, with a new id. The first one is the one to keep.
-  const [message] = useState(opened);
-  const [body, setBody] = useState(message.body);
+  const [edited, setBody] = useState<string | null>(null);
   const stored = useCurrentCase().messages.find(({ id }) => id === message.id);
-  const { leave } = useLeaveGuard(body !== (stored ?? message).body);
+  const unedited = (stored ?? message).body;
+  const body = edited ?? unedited;
+  const { leave } = useLeaveGuard(body !== unedited);
   const gaps = describeGaps(body);
 
   const saveThen = useAction(
@@ -44,7 +44,8 @@ export function useMessageEditor(opened: Message): MessageEditor {
   ).run;
 
   const acceptsGaps = async (yes: string): Promise<boolean> =>
-    !gaps || confirm({ title: gaps, message: 'The reader will see the gaps.', yes, no: 'Go back' });
+    !gaps ||
+    confirm({ title: gaps, message: 'The letter still says “[missing: …]”.', yes, no: 'Go back' });
 
   return {
     body,

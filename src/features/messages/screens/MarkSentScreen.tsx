@@ -7,20 +7,22 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { GoneScreen } from '@/components/layout/GoneScreen';
 import { Text } from '@/components/ui/Text';
 import { today } from '@/core/logic/dates/days';
+import { formatDay } from '@/core/logic/dates/formatDate';
+import { pastDaySchema } from '@/core/logic/formRules';
 import { likelyReplyDate } from '@/core/logic/letters/replyDate';
 import { replyOffer } from '@/core/logic/reminders/offers';
 import { daySchema } from '@/core/models/fields';
 import type { Message } from '@/core/models/Message';
 import { markMessageSent } from '@/core/operations/messages/markMessageSent';
 import { useOfferReminder } from '@/features/reminders/hooks/useOfferReminder';
-import { useEditor } from '@/hooks/useEditor';
+import { useEditor } from '@/hooks/actions/useEditor';
 import { useServices } from '@/hooks/useRuntime';
 
 import { useRoutedMessage } from '../hooks/useRoutedMessage';
 
 const schema = z
   .object({
-    sentOn: daySchema.refine((day) => day <= today(), 'That day is still to come.'),
+    sentOn: pastDaySchema,
     replyBy: daySchema,
   })
   .refine(({ sentOn, replyBy }) => replyBy >= sentOn, {
@@ -58,7 +60,7 @@ function MarkSentForm({ message }: { message: Message }): ReactNode {
         control={control}
         name="replyBy"
         label="Reply due by"
-        hint="The date your letter gave them."
+        hint={`This letter was written with a reply date of ${formatDay(message.replyBy)}.`}
       />
     </FormScreen>
   );

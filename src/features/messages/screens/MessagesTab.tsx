@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
 import { TEMPLATES, templatesFor } from '@/core/logic/letters/templates';
 import { TEMPLATE_NAMES, type TemplateId } from '@/core/models/Message';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { routes } from '@/navigation/routes';
 

@@ -1,16 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { GoneScreen } from '@/components/layout/GoneScreen';
 import { messageSchema, type TemplateId } from '@/core/models/Message';
 import { draftMessage } from '@/core/operations/messages/draftMessage';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useQuery } from '@/hooks/useQuery';
+import { useServices } from '@/hooks/useRuntime';
 
 import { MessageEditor } from '../components/MessageEditor';
 
 function Draft({ templateId }: { templateId: TemplateId }): ReactNode {
-  const draft = useQuery(draftMessage, useCurrentCase().claim.id, templateId);
+  const [id] = useState(useServices().device.crypto.randomId);
+  const draft = useQuery(draftMessage, id, useCurrentCase().claim.id, templateId);
   return draft && <MessageEditor message={draft} />;
 }
 

@@ -1,6 +1,6 @@
 import { aCase, aMessage, aMoneyEntry, anEmail } from 'test/builders';
 import { RECEIPT } from 'test/sampleFiles';
-import { openCaseAt, screen, tap, type } from 'test/user';
+import { choose, openCaseAt, pickDay, screen, tap, type } from 'test/user';
 
 describe('the ladder', () => {
   it('opens the letter for the next step', async () => {
@@ -53,6 +53,41 @@ describe('a time limit', () => {
     await tap(/^Remind:/);
 
     expect(await phone.rows('reminders')).toHaveLength(1);
+  });
+
+  it('follows a corrected charge date', async () => {
+    await openCaseAt('next-steps/payment', {
+      cases: [aCase({ type: 'billing', incidentDate: '2026-12-20' })],
+    });
+    await choose('Paid by', 'Direct debit');
+    await tap('Save');
+    await tap('More actions');
+    await tap('Edit');
+    await pickDay('Charge date', '2026-11-20');
+    await tap('Save');
+
+    await tap(/^Next:/);
+
+    expect(screen.getByText(/refund the direct debit by 15 Jan 2027/)).toBeOnTheScreen();
+  });
+
+  it('is named in the strip when it ends before the reply is due', async () => {
+    await openCaseAt('', {
+      cases: [aCase({ type: 'warranty', deliveredOn: '2025-01-15' })],
+      messages: [aMessage({ sentOn: '2027-01-07', replyBy: '2027-01-21' })],
+    });
+
+    expect(screen.getByText('Next: a time limit ends on 15 Jan')).toBeOnTheScreen();
+  });
+
+  it('never takes the place of a trial’s end date', async () => {
+    await openCaseAt('next-steps', {
+      cases: [aCase({ type: 'freeTrial', deliveredOn: '2027-01-05' })],
+    });
+
+    expect(screen.getByRole('button', { name: /^(Remind|Set as deadline):/ })).toHaveTextContent(
+      'Remind',
+    );
   });
 
   it('becomes the deadline with one tap', async () => {
@@ -121,7 +156,7 @@ describe('money', () => {
   it('takes no entry of nothing', async () => {
     await recordRefund('0');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter more than zero.');
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount above zero.');
   });
 
   it('offers to resolve the case after a full refund', async () => {
@@ -130,6 +165,32 @@ describe('money', () => {
     await tap('Resolve');
 
     expect(screen.getByRole('button', { name: 'Status: Resolved' })).toBeOnTheScreen();
+  });
+
+  it('asks before it records more than is owed', async () => {
+    await recordRefund('4999');
+
+    expect(screen.getByText('Only €49.99 is outstanding.')).toBeOnTheScreen();
+  });
+
+  it('takes no refund from the future', async () => {
+    await openCaseAt('next-steps/money');
+    await type('Amount', '10');
+    await pickDay('Date', '2027-01-08');
+
+    await tap('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('That day is still to come.');
+  });
+
+  it('takes a deleted refund out of the timeline', async () => {
+    const phone = await recordRefund('10');
+    await tap(/^Next:/);
+
+    await tap('Delete refund');
+    await tap('Delete');
+
+    expect(await phone.eventTexts()).toEqual([]);
   });
 
   it('takes a deleted charge out of the sum', async () => {

@@ -1,4 +1,4 @@
-import { aCase, aMessage } from 'test/builders';
+import { aCase, aMessage, anEvent } from 'test/builders';
 import { LOCALES } from 'test/fakes/FakeSystem';
 import { choose, openCaseAt, pickDay, screen, tap, type, waitUntil } from 'test/user';
 
@@ -89,22 +89,28 @@ describe('UK, debit card: a parcel never came and a fifth was refunded', () => {
     );
   });
 
-  it('suggests a chargeback and not Section 75', async () => {
+  it('suggests a chargeback', async () => {
     await recordTheRefund();
 
     expect(screen.getByText('Ask for a chargeback by 5 Mar 2027')).toBeOnTheScreen();
+  });
+
+  it('does not suggest Section 75', async () => {
+    await recordTheRefund();
+
     expect(screen.queryByText(/Section 75/)).toBeNull();
   });
 });
 
 describe('EU: a laptop fails in month 14', () => {
   async function giveTheDeliveryDate() {
-    const laptop = aCase({ type: 'warranty', amountMinor: 94900, incidentDate: '2027-01-02' });
-    await openCaseAt('next-steps', { cases: [laptop] });
+    const laptop = aCase({ type: 'warranty', amountMinor: 94900, incidentDate: '2025-11-14' });
+    const fault = anEvent({ text: 'It would not start', date: '2027-01-02' });
+    await openCaseAt('next-steps', { cases: [laptop], events: [fault] });
     await sayHowItWasPaid('Bank transfer', { 'Delivery or contract date': '2025-11-20' });
   }
 
-  it('counts two years from the delivery and not from the fault', async () => {
+  it('counts two years from the delivery and not from the purchase or the fault', async () => {
     await giveTheDeliveryDate();
 
     expect(screen.getByText('Claim for faulty goods by 20 Nov 2027')).toBeOnTheScreen();

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { Row } from '@/components/layout/Row';
+import { Row } from '@/components/rows/Row';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { describeSending } from '@/core/logic/letters/replyDate';
 import { ladderOf, needsReport, nextStepOf, type Rung } from '@/core/logic/nextSteps/ladder';
 import { useChangeStatus } from '@/features/cases/hooks/useChangeStatus';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useNow } from '@/hooks/useRuntime';
 import { routes } from '@/navigation/routes';
 
@@ -27,25 +27,30 @@ function RungRow({ rung, isNext }: { rung: Rung; isNext: boolean }): ReactNode {
       />
     );
   }
-  if (!isNext) return <Row title={title} leading={<Icon name="circle-outline" ink="muted" />} />;
 
   const draft = messages.findLast((message) => message.templateId === templateId);
   const letter = draft
     ? routes.message(claim.id, draft.id)
     : routes.newMessage(claim.id, templateId);
+  const write = (): void => router.navigate(letter);
+  if (!isNext) {
+    return (
+      <Row
+        aria-label={`${title}: not done`}
+        title={title}
+        leading={<Icon name="circle-outline" ink="muted" />}
+        onPress={write}
+      />
+    );
+  }
   return (
     <Row
       isStrong
+      aria-label={`${title}: the next step`}
       title={title}
       detail={draft && 'Written, and not yet marked as sent'}
       leading={<Icon name="record-circle-outline" ink="accent" />}
-      actions={
-        <Button
-          look="text"
-          label={draft ? 'Open it' : 'Write it'}
-          onPress={() => router.navigate(letter)}
-        />
-      }
+      actions={<Button look="text" label={draft ? 'Open it' : 'Write it'} onPress={write} />}
     />
   );
 }
@@ -55,6 +60,15 @@ export function Ladder(): ReactNode {
   const now = useNow();
   const changeStatus = useChangeStatus();
   const step = nextStepOf(opened, now);
+  if (step.kind === 'none') {
+    return (
+      <Banner
+        icon="flag-checkered"
+        hue="grey"
+        text={`This case is ${opened.claim.status}. Set it to open to take it further.`}
+      />
+    );
+  }
 
   return (
     <>

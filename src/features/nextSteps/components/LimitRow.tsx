@@ -3,7 +3,7 @@ import { Divider } from 'react-native-paper';
 
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
-import { Row } from '@/components/layout/Row';
+import { Row } from '@/components/rows/Row';
 import { Icon } from '@/components/ui/Icon';
 import type { Emblem } from '@/components/ui/IconTile';
 import { formatDay } from '@/core/logic/dates/formatDate';
@@ -11,10 +11,10 @@ import { describeLimit, type TimeLimit } from '@/core/logic/nextSteps/timeLimits
 import { deadlineOffer, lastDayOffer } from '@/core/logic/reminders/offers';
 import type { Day } from '@/core/models/fields';
 import { updateCase } from '@/core/operations/cases/updateCase';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
 import { useOfferReminder } from '@/features/reminders/hooks/useOfferReminder';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useAction } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useServices } from '@/hooks/useRuntime';
 
 const EMBLEMS: Record<TimeLimit['state'], Emblem> = {
@@ -33,6 +33,8 @@ function KeepInMind({ date, label }: { date: Day; label: string }): ReactNode {
   const offerReminder = useOfferReminder();
   const setReminder = useOfferReminder({ ask: false });
 
+  // A free trial's deadline is the day the trial ends.
+  const canBeDeadline = claim.type !== 'freeTrial' && claim.deadline !== date;
   const makeDeadline = useAction('The deadline could not be set.', async () => {
     const outcome = await updateCase(services, claim.id, { deadline: date });
     if (outcome.status === 'refused') return outcome;
@@ -42,7 +44,7 @@ function KeepInMind({ date, label }: { date: Day; label: string }): ReactNode {
 
   return (
     <ButtonRow>
-      {claim.deadline !== date && (
+      {canBeDeadline && (
         <Button
           look="text"
           label="Set as deadline"

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { CheckRow } from '@/components/controls/CheckRow';
 import { Sheet } from '@/components/overlays/Sheet';
+import { CheckRow } from '@/components/rows/CheckRow';
 import type { ChecklistEntry } from '@/core/logic/nextSteps/proofChecklist';
 import { evidenceTitle, type Evidence } from '@/core/models/Evidence';
 import { PROOF_ITEM_LABELS } from '@/core/models/ProofLink';
 import { toggleProofLink } from '@/core/operations/nextSteps/proofLinks';
 import { evidenceFacts } from '@/features/evidence/evidenceFacts';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/actions/useAction';
 import { useNow, useServices } from '@/hooks/useRuntime';
 
 interface Props {

@@ -4,15 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { DeleteButton } from '@/components/controls/DeleteButton';
-import { Row } from '@/components/layout/Row';
 import { Section } from '@/components/layout/Section';
+import { Row } from '@/components/rows/Row';
 import { Icon } from '@/components/ui/Icon';
 import { Meter } from '@/components/ui/Meter';
+import { paymentDate } from '@/core/logic/cases/caseDates';
 import { formatDay } from '@/core/logic/dates/formatDate';
+import { LINE_LABELS } from '@/core/logic/money/statement';
 import { joinFacts } from '@/core/logic/text/wording';
 import { MONEY_ENTRY_LABELS, type MoneyEntry } from '@/core/models/MoneyEntry';
 import { deleteMoneyEntry } from '@/core/operations/nextSteps/deleteMoneyEntry';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useMoney } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useRuntime';
 import { routes } from '@/navigation/routes';
@@ -46,6 +48,7 @@ export function MoneyLedger(): ReactNode {
   const { claim, entries, balance } = useCurrentCase();
   const money = useMoney(claim.currency);
   const { chargedMinor = 0, refundedMinor = 0 } = balance ?? {};
+  const paidOn = paymentDate(claim);
   const hasCharges = chargedMinor > 0;
 
   return (
@@ -69,6 +72,13 @@ export function MoneyLedger(): ReactNode {
         <View style={styles.meter}>
           <Meter label="Money back" fraction={refundedMinor / chargedMinor} />
         </View>
+      )}
+      {entries.length > 0 && claim.amountMinor !== null && (
+        <Row
+          title={money(claim.amountMinor)}
+          detail={joinFacts(LINE_LABELS.original, paidOn && formatDay(paidOn))}
+          leading={<Icon name="credit-card-outline" ink="red" />}
+        />
       )}
       {entries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} amount={money(entry.amountMinor)} />

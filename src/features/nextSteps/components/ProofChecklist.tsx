@@ -4,7 +4,7 @@ import { Section } from '@/components/layout/Section';
 import { proofChecklist } from '@/core/logic/nextSteps/proofChecklist';
 import { listEvidence } from '@/core/operations/evidence/readEvidence';
 import { listProofLinks } from '@/core/operations/nextSteps/proofLinks';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useQuery } from '@/hooks/useQuery';
 
 import { ProofRow } from './ProofRow';

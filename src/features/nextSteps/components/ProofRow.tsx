@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { Row } from '@/components/layout/Row';
 import { MenuSheet, type MenuItem } from '@/components/overlays/MenuSheet';
+import { Row } from '@/components/rows/Row';
 import { Icon } from '@/components/ui/Icon';
 import type { ChecklistEntry } from '@/core/logic/nextSteps/proofChecklist';
 import { evidenceTitle, type Evidence } from '@/core/models/Evidence';
@@ -36,7 +36,7 @@ export function ProofRow({ entry, evidence }: Props): ReactNode {
     <>
       <Row
         title={title}
-        detail={linked.map(evidenceTitle).join(', ')}
+        detail={isMet ? linked.map(evidenceTitle).join(', ') : 'Missing'}
         leading={
           isMet ? (
             <Icon name="check-circle" ink="accent" />

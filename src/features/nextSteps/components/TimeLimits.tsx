@@ -2,16 +2,17 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { Row } from '@/components/layout/Row';
 import { Section } from '@/components/layout/Section';
+import { Row } from '@/components/rows/Row';
 import { Icon } from '@/components/ui/Icon';
+import { paymentDate } from '@/core/logic/cases/caseDates';
 import { formatDay } from '@/core/logic/dates/formatDate';
-import { timeLimitsOf } from '@/core/logic/nextSteps/timeLimits';
 import { describePayment } from '@/core/models/Case';
 import type { Region } from '@/core/models/Settings';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
-import { useNow } from '@/hooks/useRuntime';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { routes } from '@/navigation/routes';
+
+import { useTimeLimits } from '../hooks/useTimeLimits';
 
 import { LimitRow } from './LimitRow';
 
@@ -22,9 +23,10 @@ const PLACES: Record<Region, string> = {
   elsewhere: 'places outside the US, the UK and the EU',
 };
 
-export function TimeLimits({ region }: { region: Region }): ReactNode {
-  const { claim, entries } = useCurrentCase();
-  const limits = timeLimitsOf(claim, entries, region, useNow());
+export function TimeLimits(): ReactNode {
+  const { claim, settings } = useCurrentCase();
+  const limits = useTimeLimits();
+  const paidOn = paymentDate(claim);
   const payment = describePayment(claim);
   const edit = (): void => router.navigate(routes.payment(claim.id));
   const verb = payment ? 'Edit' : 'Add';
@@ -32,11 +34,11 @@ export function TimeLimits({ region }: { region: Region }): ReactNode {
   return (
     <Section
       title="Time limits"
-      footnote={`This is general information for ${PLACES[region]}, not legal advice. You can change the region in Settings.`}
+      footnote={`This is general information for ${PLACES[settings.region]}, not legal advice. You can change the region in Settings.`}
     >
       <Row
         title={payment ?? 'How and when did you pay?'}
-        detail={claim.paidOn ? `Paid on ${formatDay(claim.paidOn)}` : 'Most limits depend on it.'}
+        detail={paidOn ? `Paid on ${formatDay(paidOn)}` : 'Most limits depend on it.'}
         leading={<Icon name="credit-card-outline" ink="muted" />}
         actions={
           <Button look="text" label={verb} fullLabel={`${verb} payment and dates`} onPress={edit} />

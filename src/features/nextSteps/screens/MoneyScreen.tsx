@@ -12,10 +12,10 @@ import { isActive } from '@/core/models/Case';
 import { MONEY_ENTRY_LABELS } from '@/core/models/MoneyEntry';
 import { recordMoney } from '@/core/operations/nextSteps/recordMoney';
 import { useChangeStatus } from '@/features/cases/hooks/useChangeStatus';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
-import { useEditor } from '@/hooks/useEditor';
-import { useFeedback } from '@/hooks/useFeedback';
-import { useLocale } from '@/hooks/useLocale';
+import { useEditor } from '@/hooks/actions/useEditor';
+import { useFeedback } from '@/hooks/actions/useFeedback';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
+import { useLocale, useMoney } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useRuntime';
 import type { Question } from '@/store/appStore';
 
@@ -30,10 +30,21 @@ const RESOLVE: Question = {
   no: 'Not yet',
 };
 
+function aboutExcess(outstanding: string): Question {
+  return {
+    title: 'More than you are owed?',
+    message: `Only ${outstanding} is outstanding.`,
+    yes: 'Record it',
+    no: 'Go back',
+  };
+}
+
 export function MoneyScreen(): ReactNode {
   const services = useServices();
   const locale = useLocale();
-  const { id: caseId, currency, status } = useCurrentCase().claim;
+  const { claim, balance: before } = useCurrentCase();
+  const { id: caseId, currency, status } = claim;
+  const money = useMoney(currency);
   const { confirm } = useFeedback();
   const changeStatus = useChangeStatus();
 
@@ -41,6 +52,10 @@ export function MoneyScreen(): ReactNode {
     schema: moneyFormSchema(currency, locale),
     initial: { kind: 'refund', amount: '', date: today() },
     save: async (fields, finish) => {
+      const isMoreThanOwed =
+        before && fields.kind === 'refund' && fields.amountMinor > before.outstandingMinor;
+      if (isMoreThanOwed && !(await confirm(aboutExcess(money(before.outstandingMinor))))) return;
+
       const balance = await recordMoney(services, { ...fields, caseId });
       finish();
       const isSettled = isActive(status) && isPaidBack(balance);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
-import { getSettings } from '@/core/operations/settings/getSettings';
-import { useQuery } from '@/hooks/useQuery';
+import { isActive } from '@/core/models/Case';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 
 import { Ladder } from '../components/Ladder';
 import { MoneyLedger } from '../components/MoneyLedger';
@@ -10,12 +10,12 @@ import { ProofChecklist } from '../components/ProofChecklist';
 import { TimeLimits } from '../components/TimeLimits';
 
 export function NextStepsScreen(): ReactNode {
-  const settings = useQuery(getSettings);
+  const isPursued = isActive(useCurrentCase().claim.status);
   return (
     <Screen title="Next steps">
       <Ladder />
-      {settings && <TimeLimits region={settings.region} />}
-      <ProofChecklist />
+      {isPursued && <TimeLimits />}
+      {isPursued && <ProofChecklist />}
       <MoneyLedger />
     </Screen>
   );

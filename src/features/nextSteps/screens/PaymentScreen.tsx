@@ -8,36 +8,22 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Text } from '@/components/ui/Text';
 import { paymentDate } from '@/core/logic/cases/caseDates';
-import { caseSchema, PAYMENT_METHOD_LABELS, type PaymentMethod } from '@/core/models/Case';
-import { typedOptionalText } from '@/core/models/fields';
+import { caseSchema, PAYMENT_METHOD_LABELS } from '@/core/models/Case';
 import { updateCase } from '@/core/operations/cases/updateCase';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
-import { useEditor } from '@/hooks/useEditor';
+import { useEditor } from '@/hooks/actions/useEditor';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useServices } from '@/hooks/useRuntime';
 
+import { isCard, paymentFormSchema } from '../paymentForm';
+
 const METHODS = choicesOf(caseSchema.shape.paymentMethod.unwrap().options, PAYMENT_METHOD_LABELS);
-
-const schema = caseSchema
-  .pick({
-    paymentMethod: true,
-    paidOn: true,
-    deliveredOn: true,
-    expectedOn: true,
-    complainedOn: true,
-    finalResponseOn: true,
-  })
-  .extend({ cardLastFour: typedOptionalText(caseSchema.shape.cardLastFour) });
-
-function isCard(method: PaymentMethod | null): boolean {
-  return method === 'creditCard' || method === 'debitCard';
-}
 
 export function PaymentScreen(): ReactNode {
   const services = useServices();
   const { claim } = useCurrentCase();
 
   const { form, save } = useEditor({
-    schema,
+    schema: paymentFormSchema(claim),
     initial: { ...claim, paidOn: paymentDate(claim), cardLastFour: claim.cardLastFour ?? '' },
     save: async (fields, finish) => {
       const outcome = await updateCase(services, claim.id, fields);
@@ -46,13 +32,18 @@ export function PaymentScreen(): ReactNode {
     },
   });
   const { control } = form;
-  const [method, lastFour] = useWatch({ control, name: ['paymentMethod', 'cardLastFour'] });
+  const method = useWatch({ control, name: 'paymentMethod' });
+  // A date from before the case changed its type stays in view, since reports print it.
+  const asksExpected = claim.type === 'delivery' || claim.expectedOn !== null;
+  const asksDelivered = claim.type !== 'delivery' || claim.deliveredOn !== null;
+  const asksBank =
+    claim.type === 'bankDispute' || (claim.complainedOn ?? claim.finalResponseOn) !== null;
 
   return (
     <FormScreen title="Payment and dates" save={save}>
       <Text ink="muted">Each time limit counts from its own date. All of these are optional.</Text>
       <ChoiceField control={control} name="paymentMethod" label="Paid by" choices={METHODS} />
-      {(isCard(method) || lastFour !== '') && (
+      {isCard(method) && (
         <TextField
           control={control}
           name="cardLastFour"
@@ -62,9 +53,10 @@ export function PaymentScreen(): ReactNode {
         />
       )}
       <DayField control={control} name="paidOn" label="Paid on" isOptional />
-      {claim.type === 'delivery' ? (
+      {asksExpected && (
         <DayField control={control} name="expectedOn" label="Expected delivery" isOptional />
-      ) : (
+      )}
+      {asksDelivered && (
         <DayField
           control={control}
           name="deliveredOn"
@@ -73,7 +65,7 @@ export function PaymentScreen(): ReactNode {
           isOptional
         />
       )}
-      {claim.type === 'bankDispute' && (
+      {asksBank && (
         <>
           <DayField
             control={control}

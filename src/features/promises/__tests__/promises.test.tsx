@@ -26,7 +26,7 @@ describe('a promise', () => {
   it.each(['kept', 'broken'])('logs that it was %s', async (state) => {
     const phone = await openPromiseWithReminder();
 
-    await tap(`Mark ${state}`);
+    await tap(`Mark ${state}: Full refund`);
 
     expect(await phone.eventTexts()).toEqual([`Promise ${state}: Full refund`]);
   });
@@ -34,14 +34,14 @@ describe('a promise', () => {
   it.each(['kept', 'broken'])('marks its reminder done once it is %s', async (state) => {
     const phone = await openPromiseWithReminder();
 
-    await tap(`Mark ${state}`);
+    await tap(`Mark ${state}: Full refund`);
 
     expect(await phone.rows('reminders')).toMatchObject([{ done: true }]);
   });
 
   it('offers to move its reminder with its due date', async () => {
     const phone = await openPromiseWithReminder();
-    await tap(/Full refund/);
+    await tap(/^Full refund/);
     await tap('In a week', 'radio');
 
     await tap('Save');
@@ -54,17 +54,18 @@ describe('a promise', () => {
 
   it('offers nothing when only its wording changes', async () => {
     await openPromiseWithReminder();
-    await tap(/Full refund/);
+    await tap(/^Full refund/);
     await type('What they promised', 'Half back');
 
     await tap('Save');
 
-    expect(screen.getByRole('button', { name: /Half back/ })).toBeOnTheScreen();
+    expect(screen.getByText('Half back')).toBeOnTheScreen();
+    expect(screen.queryByText(/reminder\?$/)).toBeNull();
   });
 
   it('cannot be due before it was made', async () => {
     await openPromiseWithReminder();
-    await tap(/Full refund/);
+    await tap(/^Full refund/);
     await pickDay('Due date', '2026-12-01');
 
     await tap('Save');
@@ -74,7 +75,7 @@ describe('a promise', () => {
 
   it('takes its reminder with it when it is deleted', async () => {
     const phone = await openPromiseWithReminder();
-    await tap(/Full refund/);
+    await tap(/^Full refund/);
 
     await tap('Delete promise');
     await tap('Delete');

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
-import { Row } from '@/components/layout/Row';
+import { Row } from '@/components/rows/Row';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
@@ -12,8 +12,8 @@ import { STANDING_LABELS, standingOf, type PromiseStanding } from '@/core/logic/
 import { joinFacts } from '@/core/logic/text/wording';
 import { CHANNEL_LABELS, type SupportPromise } from '@/core/models/SupportPromise';
 import { setPromiseState } from '@/core/operations/promises/setPromiseState';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useAction } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
 import { useNow, useServices } from '@/hooks/useRuntime';
 import { routes } from '@/navigation/routes';
 import type { Hue } from '@/theme/palette';
@@ -59,12 +59,12 @@ export function PromiseCard({ promise }: { promise: SupportPromise }): ReactNode
           <Pill label={STANDING_LABELS[standing]} hue={HUES[standing]} />
         </View>
         {state === 'pending' ? (
-          <>
+          <View style={styles.verdicts}>
             <Button
               look="text"
               icon="check"
               label="Kept"
-              fullLabel="Mark kept"
+              fullLabel={`Mark kept: ${content}`}
               onPress={() => mark.run('kept')}
             />
             <Button
@@ -72,12 +72,18 @@ export function PromiseCard({ promise }: { promise: SupportPromise }): ReactNode
               icon="close"
               ink="red"
               label="Broken"
-              fullLabel="Mark broken"
+              fullLabel={`Mark broken: ${content}`}
               onPress={() => mark.run('broken')}
             />
-          </>
+          </View>
         ) : (
-          <Button look="text" ink="muted" label="Reopen" onPress={() => mark.run('pending')} />
+          <Button
+            look="text"
+            ink="muted"
+            label="Reopen"
+            fullLabel={`Reopen: ${content}`}
+            onPress={() => mark.run('pending')}
+          />
         )}
       </View>
     </Card>
@@ -93,5 +99,6 @@ const styles = StyleSheet.create({
     paddingEnd: space.xs,
     borderTopWidth: 1,
   },
+  verdicts: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   standing: { flexGrow: 1, alignItems: 'flex-start', paddingVertical: space.sm },
 });

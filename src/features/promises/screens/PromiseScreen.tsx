@@ -12,7 +12,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { GoneScreen } from '@/components/layout/GoneScreen';
 import { today } from '@/core/logic/dates/days';
-import { acrossFields } from '@/core/logic/formRules';
+import { acrossFields, pastDaySchema } from '@/core/logic/formRules';
 import { dueDateProblem } from '@/core/logic/promises/standing';
 import { promiseOffer } from '@/core/logic/reminders/offers';
 import { typedText } from '@/core/models/fields';
@@ -24,9 +24,9 @@ import {
 import { addPromise, type PromiseFields } from '@/core/operations/promises/addPromise';
 import { deletePromise } from '@/core/operations/promises/deletePromise';
 import { editPromise } from '@/core/operations/promises/editPromise';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
 import { useOfferReminder } from '@/features/reminders/hooks/useOfferReminder';
-import { useEditor } from '@/hooks/useEditor';
+import { useEditor } from '@/hooks/actions/useEditor';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useServices } from '@/hooks/useRuntime';
 
 const { shape } = supportPromiseSchema;
@@ -37,7 +37,7 @@ const schema = z
     promiser: typedText(shape.promiser),
     content: typedText(shape.content),
     channel: shape.channel,
-    promisedOn: shape.promisedOn,
+    promisedOn: pastDaySchema,
     dueOn: shape.dueOn,
   })
   .check(acrossFields(({ promisedOn, dueOn }) => ({ dueOn: dueDateProblem(promisedOn, dueOn) })));
@@ -56,14 +56,14 @@ function PromiseForm({
   const services = useServices();
   const offerReminder = useOfferReminder();
 
-  const { form, save, finish } = useEditor({
+  const { form, save, leave } = useEditor({
     schema,
     initial: promise ?? blankPromise(),
-    save: async (fields, leave) => {
+    save: async (fields, finish) => {
       const saved = promise
         ? await editPromise(services, promise.id, fields)
         : await addPromise(services, caseId, fields);
-      leave();
+      finish();
       offerReminder(promiseOffer(saved, promise));
     },
   });
@@ -73,7 +73,7 @@ function PromiseForm({
     <DeleteButton
       thing="promise"
       consequence="Any reminder for it is deleted too."
-      leave={finish}
+      leave={leave}
       remove={() => deletePromise(services, promise)}
     />
   );

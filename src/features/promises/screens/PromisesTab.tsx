@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { FloatingButton } from '@/components/controls/FloatingButton';
 import { CardList } from '@/components/layout/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { routes } from '@/navigation/routes';
 
 import { PromiseCard } from '../components/PromiseCard';

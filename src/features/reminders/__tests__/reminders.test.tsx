@@ -50,10 +50,15 @@ describe('a reminder', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a time that is still to come.');
   });
 
-  it('is saved without permission, and says that notifications are off', async () => {
+  it('is saved without permission', async () => {
     await saveWithPermissionRefused();
 
     expect(screen.getByText('Call the shop')).toBeOnTheScreen();
+  });
+
+  it('says that notifications are off', async () => {
+    await saveWithPermissionRefused();
+
     expect(screen.getByText('Notifications off')).toBeOnTheScreen();
   });
 
@@ -85,7 +90,7 @@ describe('a reminder', () => {
   it('can be marked done', async () => {
     const phone = await openCaseAt('reminders', { reminders: [aReminder()] });
 
-    await tap('Mark done');
+    await tap(/^Mark done/);
 
     expect(await phone.rows('reminders')).toMatchObject([{ done: true }]);
   });

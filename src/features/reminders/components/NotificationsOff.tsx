@@ -6,7 +6,7 @@ import {
   askForNotifications,
   getNotificationPermission,
 } from '@/core/operations/reminders/notificationPermission';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/actions/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices, useUi } from '@/hooks/useRuntime';
 

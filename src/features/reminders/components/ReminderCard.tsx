@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/controls/IconButton';
-import { Row } from '@/components/layout/Row';
+import { Row } from '@/components/rows/Row';
 import { Card } from '@/components/ui/Card';
 import { IconTile, type Emblem } from '@/components/ui/IconTile';
 import { formatMoment } from '@/core/logic/dates/formatDate';
@@ -10,8 +10,8 @@ import { hasFired } from '@/core/logic/reminders/notifications';
 import { joinFacts } from '@/core/logic/text/wording';
 import { REMINDER_KIND_LABELS, type Reminder } from '@/core/models/Reminder';
 import { setReminderDone } from '@/core/operations/reminders/setReminderDone';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useAction } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
 import { useNow, useServices } from '@/hooks/useRuntime';
 import { routes } from '@/navigation/routes';
 
@@ -47,7 +47,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
           <IconButton
             icon={done ? 'check-circle' : 'circle-outline'}
             ink={done ? 'accent' : 'muted'}
-            label={done ? 'Mark not done' : 'Mark done'}
+            label={`${done ? 'Mark not done' : 'Mark done'}: ${label}`}
             onPress={toggle.run}
           />
         }

@@ -3,8 +3,8 @@ import type { ReminderOffer } from '@/core/logic/reminders/offers';
 import { draftReminder } from '@/core/operations/reminders/draftReminder';
 import { getNotificationPermission } from '@/core/operations/reminders/notificationPermission';
 import { saveReminder, type ReminderDraft } from '@/core/operations/reminders/saveReminder';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useAction } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
 import { useServices } from '@/hooks/useRuntime';
 import type { Question } from '@/store/appStore';
 

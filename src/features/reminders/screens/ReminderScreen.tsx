@@ -16,10 +16,8 @@ import type { TimeOfDay } from '@/core/models/fields';
 import { REMINDER_KIND_LABELS, reminderSchema, type Reminder } from '@/core/models/Reminder';
 import { deleteReminder } from '@/core/operations/reminders/deleteReminder';
 import { saveReminder } from '@/core/operations/reminders/saveReminder';
-import { getSettings } from '@/core/operations/settings/getSettings';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
-import { useEditor } from '@/hooks/useEditor';
-import { useQuery } from '@/hooks/useQuery';
+import { useEditor } from '@/hooks/actions/useEditor';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useServices } from '@/hooks/useRuntime';
 
 import { reminderFormSchema, typedReminder } from '../reminderForm';
@@ -34,13 +32,13 @@ interface Props {
 
 function ReminderForm({ caseId, reminder, usualTime }: Props): ReactNode {
   const services = useServices();
-  const { form, save, finish } = useEditor({
+  const { form, save, leave } = useEditor({
     schema: reminderFormSchema,
     initial: typedReminder(reminder, usualTime),
-    save: async (fields, leave) => {
+    save: async (fields, finish) => {
       const { id = null, promiseId = null } = reminder ?? {};
       const outcome = await saveReminder(services, { ...fields, id, caseId, promiseId });
-      if (outcome.status === 'saved') leave();
+      if (outcome.status === 'saved') finish();
       return outcome;
     },
   });
@@ -51,7 +49,7 @@ function ReminderForm({ caseId, reminder, usualTime }: Props): ReactNode {
     <DeleteButton
       thing="reminder"
       consequence="You will not be notified."
-      leave={finish}
+      leave={leave}
       remove={() => deleteReminder(services, reminder)}
     />
   );
@@ -70,10 +68,10 @@ function ReminderForm({ caseId, reminder, usualTime }: Props): ReactNode {
 
 export function ReminderScreen(): ReactNode {
   const { reminderId } = useLocalSearchParams();
-  const { claim, reminders } = useCurrentCase();
-  const usualTime = useQuery(getSettings)?.defaultReminderTime;
+  const { claim, reminders, settings } = useCurrentCase();
+  const usualTime = settings.defaultReminderTime;
   const reminder = reminders.find(({ id }) => id === reminderId) ?? null;
 
   if (reminderId && !reminder) return <GoneScreen thing="reminder" />;
-  return usualTime && <ReminderForm caseId={claim.id} reminder={reminder} usualTime={usualTime} />;
+  return <ReminderForm caseId={claim.id} reminder={reminder} usualTime={usualTime} />;
 }

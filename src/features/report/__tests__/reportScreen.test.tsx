@@ -40,7 +40,7 @@ describe('the report screen', () => {
     await openCaseAt('report', { evidence: [receipt], proofLinks: [link] });
 
     expect(
-      screen.getByText(/still missing: the return policy; proof of the return;/),
+      screen.getByText(/your proof list: the return policy; proof of the return;/),
     ).toBeOnTheScreen();
   });
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { LinkRow } from '@/components/controls/LinkRow';
+import { LinkRow } from '@/components/rows/LinkRow';
 import { dayOf } from '@/core/logic/dates/days';
 import { formatLongDay } from '@/core/logic/dates/formatDate';
 import type { Refusal } from '@/core/logic/refusal';
 import { formatHash } from '@/core/logic/text/wording';
 import { checkReport, type ReportCheck } from '@/core/operations/report/checkReport';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useAction } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
 import { useServices } from '@/hooks/useRuntime';
 
 function verdictOn(check: Exclude<ReportCheck, Refusal>): { title: string; message: string } {
@@ -39,7 +39,7 @@ export function CheckReportRow(): ReactNode {
     <LinkRow
       icon="file-search-outline"
       title="Check a report"
-      detail="See whether a PDF is exactly one exported here"
+      detail="Make sure a PDF has not been changed"
       onPress={check.run}
     />
   );

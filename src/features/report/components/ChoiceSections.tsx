@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { CheckRow } from '@/components/controls/CheckRow';
-import { RadioRow } from '@/components/controls/RadioRow';
-import { Row } from '@/components/layout/Row';
 import { Section } from '@/components/layout/Section';
+import { CheckRow } from '@/components/rows/CheckRow';
+import { RadioRow } from '@/components/rows/RadioRow';
+import { Row } from '@/components/rows/Row';
 import type { ReportChoices } from '@/core/logic/report/choices';
 import { evidenceTitle, type Evidence } from '@/core/models/Evidence';
 import { TEMPLATE_NAMES, type Message } from '@/core/models/Message';
@@ -24,6 +24,11 @@ const CONTENTS = [
     detail: 'So that it can be searched and copied',
   },
   { key: 'timelineNotes', title: 'Timeline notes', detail: 'What you added to the timeline' },
+  {
+    key: 'sentLetters',
+    title: 'Dates of letters sent',
+    detail: 'Shows that you tried to settle it',
+  },
   { key: 'caseNotes', title: 'The case’s notes', detail: 'Private unless you tick this' },
 ] as const;
 

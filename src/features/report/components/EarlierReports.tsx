@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '@/components/layout/Row';
 import { Section } from '@/components/layout/Section';
 import { MenuSheet, type MenuItem } from '@/components/overlays/MenuSheet';
+import { Row } from '@/components/rows/Row';
 import { Icon } from '@/components/ui/Icon';
 import { formatMoment } from '@/core/logic/dates/formatDate';
 import { formatHash, joinFacts } from '@/core/logic/text/wording';
 import type { Report } from '@/core/models/Report';
 import { deleteReport } from '@/core/operations/report/deleteReport';
 import { listReports } from '@/core/operations/report/listReports';
-import { useCopy } from '@/hooks/useCopy';
-import { useDelete } from '@/hooks/useDelete';
+import { useCopy } from '@/hooks/actions/useCopy';
+import { useDelete } from '@/hooks/actions/useDelete';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useQuery } from '@/hooks/useQuery';
 import { useNow, useServices } from '@/hooks/useRuntime';

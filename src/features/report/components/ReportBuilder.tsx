@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { SwitchRow } from '@/components/controls/SwitchRow';
 import { Screen } from '@/components/layout/Screen';
 import { ProgressDialog } from '@/components/overlays/ProgressDialog';
+import { SwitchRow } from '@/components/rows/SwitchRow';
 import { Card } from '@/components/ui/Card';
 import { defaultChoices, type ReportChoices } from '@/core/logic/report/choices';
 import type { Evidence } from '@/core/models/Evidence';
 import { exportReport, type ExportedReport } from '@/core/operations/report/exportReport';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
-import { useLongJob } from '@/hooks/useLongJob';
+import { useAction } from '@/hooks/actions/useAction';
+import { useFeedback } from '@/hooks/actions/useFeedback';
+import { useLongJob } from '@/hooks/actions/useLongJob';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useServices } from '@/hooks/useRuntime';
 
 import { ContentChoices, ExhibitChoices, MessageChoice } from './ChoiceSections';
@@ -43,7 +43,7 @@ export function ReportBuilder({ evidence, onExported }: Props): ReactNode {
 
   return (
     <Screen title="Report" exit="close" footer={<Button label="Generate" onPress={generate.run} />}>
-      <ReportGaps tickedIds={choices.evidenceIds} />
+      <ReportGaps choices={choices} />
       <ExhibitChoices evidence={evidence} choices={choices} onChange={onChange} />
       <ContentChoices choices={choices} onChange={onChange} />
       <MessageChoice messages={messages} choices={choices} onChange={onChange} />

@@ -3,45 +3,45 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/ui/Banner';
+import { describeGaps } from '@/core/logic/letters/gaps';
 import { proofChecklist } from '@/core/logic/nextSteps/proofChecklist';
+import type { ReportChoices } from '@/core/logic/report/choices';
 import { PROOF_ITEM_LABELS } from '@/core/models/ProofLink';
 import { listProofLinks } from '@/core/operations/nextSteps/proofLinks';
-import { getSettings } from '@/core/operations/settings/getSettings';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { NoSenderBanner } from '@/features/settings/components/NoSenderBanner';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useQuery } from '@/hooks/useQuery';
 import { routes } from '@/navigation/routes';
 
 /** What a reader of the report would look for and not find. */
-export function ReportGaps({ tickedIds }: { tickedIds: readonly string[] }): ReactNode {
-  const { id, type } = useCurrentCase().claim;
-  const links = useQuery(listProofLinks, id);
-  const settings = useQuery(getSettings);
-  if (!links || !settings) return null;
+export function ReportGaps({ choices }: { choices: ReportChoices }): ReactNode {
+  const { claim, messages } = useCurrentCase();
+  const links = useQuery(listProofLinks, claim.id);
+  if (!links) return null;
 
-  const missing = proofChecklist(type, links)
-    .filter(({ evidenceIds }) => !evidenceIds.some((evidenceId) => tickedIds.includes(evidenceId)))
+  const gaps = describeGaps(messages.find(({ id }) => id === choices.messageId)?.body ?? '');
+  const missing = proofChecklist(claim.type, links)
+    .filter(({ evidenceIds }) => !evidenceIds.some((id) => choices.evidenceIds.includes(id)))
     .map(({ item }) => PROOF_ITEM_LABELS[item].toLowerCase());
 
   return (
     <>
       {missing.length > 0 && (
         <Banner
-          icon="alert-outline"
+          icon="format-list-checks"
           hue="amber"
-          text={`Proof still missing: ${missing.join('; ')}. Link or add it in Next steps.`}
-        />
-      )}
-      {!settings.senderName && (
-        <Banner icon="account-outline" hue="blue" text="The report does not say who it is from.">
+          text={`Still missing from your proof list: ${missing.join('; ')}.`}
+        >
           <Button
             look="text"
-            ink="blue"
-            label="Add"
-            fullLabel="Add your details"
-            onPress={() => router.navigate(routes.yourDetails)}
+            ink="amber"
+            label="Review"
+            onPress={() => router.replace(routes.nextSteps(claim.id))}
           />
         </Banner>
       )}
+      {gaps && <Banner icon="alert-outline" hue="amber" text={`In the chosen message, ${gaps}.`} />}
+      <NoSenderBanner text="The report does not have your name." />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { Report } from '@/core/models/Report';
 import { shareReport } from '@/core/operations/report/shareReport';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/actions/useAction';
+import { useViewPdf } from '@/hooks/actions/useViewPdf';
 import { useServices } from '@/hooks/useRuntime';
-import { useViewPdf } from '@/hooks/useViewPdf';
 
 export function useReportActions(report: Report): { open(): void; share(): void } {
   const services = useServices();

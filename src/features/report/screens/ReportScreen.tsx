@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { listEvidence } from '@/core/operations/evidence/readEvidence';
 import type { ExportedReport } from '@/core/operations/report/exportReport';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useQuery } from '@/hooks/useQuery';
 
 import { ReportBuilder } from '../components/ReportBuilder';

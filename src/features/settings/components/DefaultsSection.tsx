@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { choicesOf } from '@/components/controls/choices';
-import { LinkRow } from '@/components/controls/LinkRow';
 import { Section } from '@/components/layout/Section';
 import { ChoiceSheet } from '@/components/overlays/ChoiceSheet';
 import { CurrencySheet } from '@/components/overlays/CurrencySheet';
 import { TimePicker } from '@/components/overlays/TimePicker';
+import { LinkRow } from '@/components/rows/LinkRow';
 import { REGION_LABELS, settingsSchema, type Settings } from '@/core/models/Settings';
 import { updateSettings, type Preferences } from '@/core/operations/settings/updateSettings';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/actions/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useServices } from '@/hooks/useRuntime';
 

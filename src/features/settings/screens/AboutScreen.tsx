@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { Row } from '@/components/rows/Row';
 import { Card } from '@/components/ui/Card';
 import { Drawing } from '@/components/ui/Drawing';
 import { Icon, type IconName } from '@/components/ui/Icon';

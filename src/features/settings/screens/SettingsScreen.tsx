@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { LinkRow } from '@/components/controls/LinkRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { LinkRow } from '@/components/rows/LinkRow';
 import { getSettings } from '@/core/operations/settings/getSettings';
 import { ExportBackupRow } from '@/features/backup/components/ExportBackupRow';
 import { ImportBackupRow } from '@/features/backup/components/ImportBackupRow';
@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactNode {
         <LinkRow
           icon="account-outline"
           title="Your details"
-          detail={settings.senderName ?? 'They sign your letters and head your reports'}
+          detail={settings.senderName ?? 'Your name and address'}
           onPress={() => router.navigate(routes.yourDetails)}
         />
         <CheckReportRow />

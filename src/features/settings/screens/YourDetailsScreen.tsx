@@ -8,7 +8,7 @@ import { typedOptionalText } from '@/core/models/fields';
 import { settingsSchema, type Settings } from '@/core/models/Settings';
 import { getSettings } from '@/core/operations/settings/getSettings';
 import { updateSettings } from '@/core/operations/settings/updateSettings';
-import { useEditor } from '@/hooks/useEditor';
+import { useEditor } from '@/hooks/actions/useEditor';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useRuntime';
 

@@ -27,7 +27,7 @@ describe('the timeline', () => {
 
   it('lets a note be edited', async () => {
     const phone = await openCaseAt('timeline', { events: [anEvent()] });
-    await tap('Edit note');
+    await tap(/^Edit note/);
     await type('What happened', 'Posted it back');
 
     await tap('Save');
@@ -37,7 +37,7 @@ describe('the timeline', () => {
 
   it('lets a note be deleted', async () => {
     const phone = await openCaseAt('timeline', { events: [anEvent()] });
-    await tap('Edit note');
+    await tap(/^Edit note/);
 
     await tap('Delete note');
     await tap('Delete');

@@ -48,7 +48,7 @@ export function EventRow({ event, isLast }: { event: TimelineEvent; isLast: bool
         <IconButton
           icon="pencil-outline"
           ink="muted"
-          label="Edit note"
+          label={`Edit note: ${text}`}
           onPress={() => router.navigate(routes.note(caseId, id))}
         />
       )}
@@ -57,7 +57,7 @@ export function EventRow({ event, isLast }: { event: TimelineEvent; isLast: bool
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm + space.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.inner },
   rail: { alignSelf: 'stretch', alignItems: 'center' },
   thread: {
     flexGrow: 1,

@@ -17,8 +17,8 @@ import {
   findNote,
   type TimelineNote,
 } from '@/core/operations/timeline/notes';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
-import { useEditor } from '@/hooks/useEditor';
+import { useEditor } from '@/hooks/actions/useEditor';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useRuntime';
 
@@ -28,12 +28,12 @@ function NoteForm({ note }: { note: TimelineNote | null }): ReactNode {
   const services = useServices();
   const caseId = useCurrentCase().claim.id;
 
-  const { form, save, finish } = useEditor({
+  const { form, save, leave } = useEditor({
     schema,
     initial: { text: note?.text ?? '', date: note?.date ?? today() },
-    save: async (fields, leave) => {
+    save: async (fields, finish) => {
       await (note ? editNote(services, note, fields) : addNote(services, caseId, fields));
-      leave();
+      finish();
     },
   });
 
@@ -41,7 +41,7 @@ function NoteForm({ note }: { note: TimelineNote | null }): ReactNode {
     <DeleteButton
       thing="note"
       consequence="It is removed from the timeline."
-      leave={finish}
+      leave={leave}
       remove={() => deleteNote(services, note)}
     />
   );

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { FloatingButton } from '@/components/controls/FloatingButton';
 import { CardList } from '@/components/layout/CardList';
 import { listTimeline } from '@/core/operations/timeline/listTimeline';
-import { useCurrentCase } from '@/features/cases/hooks/useCurrentCase';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useQuery } from '@/hooks/useQuery';
 import { routes } from '@/navigation/routes';
 

@@ -8,6 +8,7 @@ import {
 } from 'expo-file-system/legacy';
 
 import type { AppPath, ByteRange, FileStore } from '@/core/interfaces/FileStore';
+import { FOLDERS } from '@/core/logic/paths';
 
 import { fileAt, fileToWrite, moveIn, uriOf } from './appFolders';
 
@@ -44,6 +45,9 @@ async function append(path: AppPath, text: string, encoding: 'utf8' | 'base64'):
 export const expoFiles: FileStore = {
   uriOf,
   copyIn,
+  async release(uri) {
+    if (uri.startsWith(uriOf(FOLDERS.scratch))) await deleteAsync(uri, { idempotent: true });
+  },
   copy: async (from, to) => copyIn(uriOf(from), to),
   move: async (from, to) => moveIn(uriOf(from), to),
   remove: async (path) => deleteAsync(uriOf(path), { idempotent: true }),

@@ -1,6 +1,6 @@
 import type { SqlDriver } from '@/core/interfaces/SqlDriver';
 import type { EvidenceRepository } from '@/core/interfaces/Storage';
-import { fold, searchableText } from '@/core/logic/search/fold';
+import { foldForSearching, searchableText } from '@/core/logic/search/fold';
 import { evidenceSchema, type Evidence } from '@/core/models/Evidence';
 
 import { CasePartTable } from './CasePartTable';
@@ -34,6 +34,6 @@ export class EvidenceTable extends CasePartTable<Evidence> implements EvidenceRe
   }
 
   protected override toRow(item: Evidence): FlatRecord {
-    return { ...item, folded: fold(searchableText(item)) };
+    return { ...item, folded: foldForSearching(searchableText(item)) };
   }
 }

@@ -99,14 +99,43 @@ describe('letters', () => {
     expect(fill(TEMPLATES.bankChargeback.body, { entries })).toContain('Please return €40.00');
   });
 
-  it('claim contact only for letters that were sent to the company', () => {
+  it('claim contact only for complaints that were sent to the company', () => {
     const messages = [
       aMessage({ sentOn: '2026-12-02' }),
       aMessage(),
+      aMessage({ templateId: 'cancelNow', sentOn: '2026-10-15' }),
       aMessage({ templateId: 'bankChargeback', sentOn: '2026-12-20' }),
     ];
 
     expect(fill('{contactDates}', { messages })).toBe('2 December 2026');
+  });
+
+  it('take the day of cancelling from the notice that was sent', () => {
+    const messages = [aMessage({ templateId: 'cancelNow', sentOn: '2026-10-15' })];
+
+    expect(fill(TEMPLATES.cancellationDispute.body, { messages })).toContain(
+      'on 15 October 2026 by written notice',
+    );
+  });
+
+  it('never demand nothing', () => {
+    const entries = [aMoneyEntry({ kind: 'refund', amountMinor: 4999 })];
+
+    expect(fill('{outstanding}', { entries })).toBe(gap('amount'));
+  });
+
+  it('call a billing case’s amount an overcharge, and not a payment', () => {
+    expect(fill('{payment}', { claim: aCase({ type: 'billing' }) })).toContain(
+      'you overcharged me by €49.99',
+    );
+  });
+
+  it('hold the company to its unkept promises in a final notice', () => {
+    const promises = [aPromise({ content: 'An engineer' }), aPromise({ state: 'kept' })];
+
+    expect(fill(TEMPLATES.finalNotice.body, { promises }).match(/phone: .*/g)).toEqual([
+      'phone: An engineer',
+    ]);
   });
 
   it('do not take the start of a trial for the day of a payment', () => {

@@ -24,7 +24,8 @@ describe('parseAmount', () => {
       ['1,23,456.70', 12345670],
       ['€49.99', 4999],
       [' 49,99 EUR ', 4999],
-      ['US$ 5', 500],
+      ['49,99 Euro', 4999],
+      ['49,– €', 4900],
       ['.5', 50],
       ['7.', 700],
       ['４９．９９', 4999],
@@ -49,6 +50,8 @@ describe('parseAmount', () => {
     ['49.999', 'EUR', 'An amount in EUR has at most 2 decimals.'],
     ['1.000', 'EUR', 'An amount in EUR has at most 2 decimals.'],
     ['48.5', 'JPY', 'An amount in JPY has no decimals.'],
+    ['$49.99', 'EUR', 'Enter the amount in EUR.'],
+    ['49.99 usd', 'EUR', 'Enter the amount in EUR.'],
     ['-5', 'EUR', 'The amount cannot be negative.'],
     ['1000000.01', 'USD', 'The amount cannot be more than $1,000,000.00.'],
     ['100000001', 'JPY', 'The amount cannot be more than ¥100,000,000.'],
@@ -56,7 +59,7 @@ describe('parseAmount', () => {
     expect(parseAmount(typed, currency, us)).toEqual({ status: 'refused', message });
   });
 
-  it.each(['', 'fifty', '1e3', '5k', '1,2,3', '12 34', '1.234.5', '4 9.99'])(
+  it.each(['', 'fifty', '1e3', '5k', '5 mio', '1,2,3', '12 34', '1.234.5', '4 9.99'])(
     'takes no guess at "%s"',
     (typed) => {
       expect(parseAmount(typed, 'EUR', us)).toMatchObject({
@@ -64,6 +67,10 @@ describe('parseAmount', () => {
       });
     },
   );
+
+  it('takes a dollar sign for whichever dollar is chosen', () => {
+    expect(parseAmount('$5', 'CAD', us)).toMatchObject({ minor: 500 });
+  });
 
   it('reads back the figure that the field shows, in any currency', () => {
     fc.assert(

@@ -47,6 +47,18 @@ describe('time limits', () => {
     expect(limitOn('not as described', 'us', slowDelivery)).toMatchObject({ date: '2027-01-16' });
   });
 
+  it('pass once one of PayPal’s periods has ended, whatever the other', () => {
+    expect(
+      limitOn('not as described', 'us', { paymentMethod: 'paypal', paidOn: '2026-01-01' }),
+    ).toMatchObject({ state: 'passed' });
+  });
+
+  it('count from the charge date when no other payment date was given', () => {
+    const bill = { type: 'billing', paymentMethod: 'creditCard', incidentDate: '2026-11-12' };
+
+    expect(limitOn('Fair Credit', 'us', bill)).toMatchObject({ date: '2027-01-11' });
+  });
+
   it('ask for a delivery date, and let no other date stand in for it', () => {
     const laptop = { type: 'warranty', paidOn: '2026-12-01', incidentDate: '2026-12-01' };
 

@@ -130,3 +130,9 @@ describe('which date is the purchase’s', () => {
     expect(dateOf(text)).toBeNull();
   });
 });
+
+describe('an everyday word that starts like a month', () => {
+  it.each(['Check out 12/24', '2 LED 24 W'])('makes no date of "%s"', (text) => {
+    expect(dateOf(text)).toBeNull();
+  });
+});

@@ -13,6 +13,13 @@ describe('the choices that a report starts with', () => {
     expect(defaultChoices([], []).caseNotes).toBe(false);
   });
 
+  it('prefers a letter that was sent to a newer draft', () => {
+    const sent = aMessage({ sentOn: '2026-12-02' });
+    const draft = aMessage({ createdAt: '2027-01-05T09:00:00.000Z' });
+
+    expect(defaultChoices([], [sent, draft]).messageId).toBe(sent.id);
+  });
+
   it('chooses the newest message', () => {
     const newest = aMessage({ createdAt: '2027-01-05T09:00:00.000Z' });
 

@@ -55,3 +55,11 @@ describe("a report's timeline", () => {
     ]);
   });
 });
+
+describe('letters in the chronology', () => {
+  it('are left out when neither they nor their dates are ticked', () => {
+    const messages = [aMessage({ templateId: 'bankChargeback', sentOn: '2026-12-20' })];
+
+    expect(contentsOf({ messages }, { sentLetters: false, messageId: null }).timeline).toEqual([]);
+  });
+});

@@ -1,7 +1,7 @@
 import { formatDay } from '@/core/logic/dates/formatDate';
 import { formatMoney } from '@/core/logic/money/formatMoney';
 
-import { LINE_LABELS, type Statement, type StatementLine } from '../statement';
+import { LINE_LABELS, type Statement, type StatementLine } from '../../money/statement';
 
 import { row, section, table } from './blocks';
 import { html, type Html } from './html';
@@ -30,6 +30,7 @@ function itemised(statement: Statement, localeTag: string): Html {
 }
 
 export function moneyHtml(statement: Statement, localeTag: string): Html {
+  if (statement.chargedMinor === 0) return itemised(statement, localeTag);
   const hasEntries = statement.lines.some(({ kind }) => kind !== 'original');
   return html`<div class="outstanding">
       <span>Amount outstanding</span>

@@ -5,9 +5,9 @@ import { STANDING_LABELS, standingOf } from '@/core/logic/promises/standing';
 import { daySchema, type Day } from '@/core/models/fields';
 import { CHANNEL_LABELS } from '@/core/models/SupportPromise';
 
+import { earliestFirst } from '../../dates/earliestFirst';
 import type { ChronologyEntry } from '../chronology';
 import type { ReportContents } from '../contents';
-import { earliestFirst } from '../earliestFirst';
 import type { PreparedExhibit } from '../PreparedExhibit';
 
 import { passage, row, section, table } from './blocks';

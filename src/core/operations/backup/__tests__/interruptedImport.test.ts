@@ -9,7 +9,13 @@ const FILE_WRITES = ['copyIn', 'copy', 'move', 'writeBytes', 'appendText', 'appe
 const DATABASE_WRITES = ['run', 'exec'];
 
 /** Numbers the phone's writes from zero, and fails the chosen ones. Gives the count so far. */
-function failWrites({ device }: TestPhone, fileCalls: string[], fails: (step: number) => boolean) {
+function failWrites(
+  { device, services }: TestPhone,
+  fileCalls: string[],
+  fails: (step: number) => boolean,
+) {
+  // It comes after the commit, and changes no data.
+  jest.spyOn(services.storage, 'scrub').mockResolvedValue();
   let steps = 0;
   const intercept = (part, method: string) => {
     const original = part[method].bind(part);

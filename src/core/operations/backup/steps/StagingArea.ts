@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { AppPath, FileStore } from '@/core/interfaces/FileStore';
 import { rowRecordSchema, type BackupRecord, type RowRecord } from '@/core/logic/backup/format';
 
-import type { Advance } from './progress';
+import type { Advance } from '../../LongJob';
 
 const batchSchema = z.array(rowRecordSchema);
 

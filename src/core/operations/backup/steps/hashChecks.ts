@@ -1,7 +1,8 @@
 import type { AppPath } from '@/core/interfaces/FileStore';
 import type { RowRecord } from '@/core/logic/backup/format';
 import type { Inventory, NamedFile } from '@/core/logic/backup/Inventory';
-import type { Services } from '@/core/operations/Services';
+
+import type { Services } from '../../Services';
 
 /** Null when the bytes at the path are the ones that the file's record describes. */
 export async function findFileFlaw(

@@ -2,11 +2,10 @@ import type { AppPath } from '@/core/interfaces/FileStore';
 import { BackupRefused } from '@/core/logic/backup/refusals';
 import { inScratch } from '@/core/logic/paths';
 import { refuse, type Refusal } from '@/core/logic/refusal';
-import { discardFiles } from '@/core/operations/files/discardFiles';
-import type { Cancelled } from '@/core/operations/LongJob';
-import type { Services } from '@/core/operations/Services';
 
-import { JobCancelled } from './progress';
+import { discardFiles } from '../../files/discardFiles';
+import { JobCancelled, type Cancelled } from '../../LongJob';
+import type { Services } from '../../Services';
 
 /** Gives the work a scratch folder, which is kept only if the work succeeds. */
 export async function inNewFolder<Result>(

@@ -1,6 +1,7 @@
 import { BackupRefused, lacksSpace } from '@/core/logic/backup/refusals';
 import { MEGABYTE } from '@/core/logic/text/wording';
-import type { Services } from '@/core/operations/Services';
+
+import type { Services } from '../../Services';
 
 /** Left free for the database and its journal. */
 const SPARE_BYTES = 20 * MEGABYTE;

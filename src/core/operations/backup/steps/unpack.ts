@@ -1,10 +1,11 @@
 import type { PickedFile } from '@/core/interfaces/Capture';
 import type { AppPath } from '@/core/interfaces/FileStore';
 import { BackupReader, type BackupContents } from '@/core/logic/backup/BackupReader';
-import { discardFiles } from '@/core/operations/files/discardFiles';
-import type { Services } from '@/core/operations/Services';
 
-import type { Advance } from './progress';
+import { discardFiles } from '../../files/discardFiles';
+import type { Advance } from '../../LongJob';
+import type { Services } from '../../Services';
+
 import { requireSpace } from './requireSpace';
 import type { StagingArea } from './StagingArea';
 

@@ -4,10 +4,11 @@ import { CHUNK_BYTES } from '@/core/logic/backup/format';
 import type { NamedFile } from '@/core/logic/backup/Inventory';
 import { BackupRefused, notExported } from '@/core/logic/backup/refusals';
 import { inDocuments } from '@/core/logic/paths';
-import type { Services } from '@/core/operations/Services';
+
+import type { Advance } from '../../LongJob';
+import type { Services } from '../../Services';
 
 import { findFileFlaw } from './hashChecks';
-import type { Advance } from './progress';
 import { requireSpace } from './requireSpace';
 
 const BASE64_GROWTH = 4 / 3;

@@ -5,10 +5,11 @@ import { rowRecordSchema, TABLE_NAMES, type TableName } from '@/core/logic/backu
 import { Inventory } from '@/core/logic/backup/Inventory';
 import { BackupRefused, notExported } from '@/core/logic/backup/refusals';
 import { nowInstant } from '@/core/logic/dates/days';
-import type { Services } from '@/core/operations/Services';
+
+import type { Advance } from '../../LongJob';
+import type { Services } from '../../Services';
 
 import { findTextFlaw } from './hashChecks';
-import type { Advance } from './progress';
 
 const ROWS_PER_PAGE = 25;
 

@@ -3,6 +3,7 @@ import { aCase, anEmail, anotherCase, CASE_ID, sha256Of } from 'test/builders';
 import { jpegShowing, PDF_START, RECEIPT } from 'test/sampleFiles';
 import { TestPhone } from 'test/TestPhone';
 
+import { ensureImageCopy } from '../../files/imageCopies';
 import { sweepOrphans } from '../../files/sweepOrphans';
 import { launch } from '../../launch';
 import { addFiles } from '../addFiles';
@@ -139,7 +140,12 @@ describe('adding a file', () => {
 
 describe('adding text', () => {
   it('hashes as UTF-8 exactly what it stores', async () => {
-    const fields = { kind: 'email', caption: null, date: '2027-01-07', text: ' Żółć\0 東京\n' };
+    const fields = {
+      kind: 'email',
+      caption: null,
+      date: '2027-01-07',
+      text: ' Żółć\0 東京\ud83d\n',
+    };
 
     await addText(phone.services, { caseId: CASE_ID }, fields);
 
@@ -174,6 +180,30 @@ describe('clearing up', () => {
     await deleteEvidence(phone.services, (await phone.rows('evidence'))[0]);
 
     expect(await everythingKept()).toMatchObject([{ type: 'evidenceAdded' }]);
+  });
+
+  it('drops the picker’s copy once the file is stored', async () => {
+    const { uri } = phone.device.files.outside('proof.jpg', RECEIPT);
+
+    await add(RECEIPT, { uri });
+
+    expect(() => phone.device.files.at(uri)).toThrow('No such file');
+  });
+
+  it('keeps no copy that was being made when its item was deleted', async () => {
+    const { files, images } = phone.device;
+    const item = await phone.storeFile(RECEIPT);
+    images.writeJpeg.mockImplementation(async (_source, target) => {
+      await new Promise((resolve) => setImmediate(resolve));
+      await files.writeBytes(target, RECEIPT);
+    });
+
+    await Promise.all([
+      ensureImageCopy(phone.services, item, 'page'),
+      deleteEvidence(phone.services, item),
+    ]);
+
+    expect(files.under('cache')).toEqual([]);
   });
 
   it('never sweeps a file whose row is about to be written', async () => {

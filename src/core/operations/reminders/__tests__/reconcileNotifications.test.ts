@@ -1,15 +1,20 @@
-import { aCase, aReminder } from 'test/builders';
+import { aCase, aPromise, aReminder, CASE_ID } from 'test/builders';
 import { setDate } from 'test/clock';
 import { TestPhone } from 'test/TestPhone';
 
+import { changeStatus } from '../../cases/changeStatus';
 import { setLock } from '../../lock/setLock';
+import { deletePromise } from '../../promises/deletePromise';
+import { setPromiseState } from '../../promises/setPromiseState';
 import { deleteReminder } from '../deleteReminder';
 import { reconcileNotifications } from '../reconcileNotifications';
 import { saveReminder } from '../saveReminder';
 import { setReminderDone } from '../setReminderDone';
 
+const PROMISE = aPromise();
+
 async function phoneWith(reminders) {
-  const phone = await TestPhone.create({ cases: [aCase()], reminders });
+  const phone = await TestPhone.create({ cases: [aCase()], promises: [PROMISE], reminders });
   const { services, device } = phone;
   device.notifications.status = 'granted';
   await reconcileNotifications(services);
@@ -84,6 +89,32 @@ describe('notifications', () => {
     await end(services, reminder);
 
     expect(await notifications.scheduled()).toEqual([]);
+  });
+
+  it.each([
+    [
+      'its case is resolved',
+      (services) => changeStatus(services, CASE_ID, 'resolved', { finishReminders: true }),
+    ],
+    ['its promise is kept', (services) => setPromiseState(services, PROMISE.id, 'kept')],
+    ['its promise is deleted', (services) => deletePromise(services, PROMISE)],
+  ])('are cancelled for a reminder when %s', async (_how, end) => {
+    const { services, notifications } = await phoneWith([aReminder({ promiseId: PROMISE.id })]);
+
+    await end(services);
+
+    expect(await notifications.scheduled()).toEqual([]);
+  });
+
+  it('are not cancelled while the system is late in showing them', async () => {
+    const { services, notifications } = await phoneWith([aReminder()]);
+    const held = await notifications.scheduled();
+    jest.spyOn(notifications, 'scheduled').mockResolvedValue(held);
+
+    setDate(new Date(2027, 0, 8, 9, 5));
+    await reconcileNotifications(services);
+
+    expect(notifications.calls).toMatchObject([{ call: 'schedule' }]);
   });
 
   it('name no case once the lock is on', async () => {

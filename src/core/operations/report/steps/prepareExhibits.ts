@@ -5,7 +5,7 @@ import type { Enclosure, PreparedExhibit } from '@/core/logic/report/PreparedExh
 import { isImage, isPdf } from '@/core/models/Evidence';
 
 import { ensureImageCopy, type CopyKind } from '../../files/imageCopies';
-import type { LongJob } from '../../LongJob';
+import type { Advance } from '../../LongJob';
 import type { Services } from '../../Services';
 
 async function enclose(
@@ -32,14 +32,13 @@ export async function prepareExhibits(
   pdf: ReportPdf,
   chosen: readonly ChosenEvidence[],
   copyKind: CopyKind,
-  job: LongJob,
+  advance: Advance,
 ): Promise<PreparedExhibit[]> {
   const prepared: PreparedExhibit[] = [];
   for (const evidence of chosen) {
-    if (job.signal.aborted) break;
     const enclosure = await enclose(services, pdf, evidence, copyKind);
     prepared.push({ ...evidence.exhibit, enclosure });
-    job.onProgress(prepared.length / chosen.length);
+    await advance(prepared.length / chosen.length);
   }
   return prepared;
 }

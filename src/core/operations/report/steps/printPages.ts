@@ -11,7 +11,7 @@ import { verificationHtml } from '@/core/logic/report/html/verificationHtml';
 import type { ReportPdf } from '@/core/logic/report/pdf/ReportPdf';
 import type { PreparedExhibit } from '@/core/logic/report/PreparedExhibit';
 
-import type { LongJob } from '../../LongJob';
+import type { Advance } from '../../LongJob';
 import type { Services } from '../../Services';
 
 import { BatchPrinter } from './BatchPrinter';
@@ -29,7 +29,7 @@ export async function printPages(
   services: Services,
   pdf: ReportPdf,
   { contents, contentSha256, exhibits, fileName, paper, now }: Draft,
-  job: LongJob,
+  advance: Advance,
 ): Promise<void> {
   const { files, system } = services.device;
   const printer = new BatchPrinter(services, pdf, paper);
@@ -48,8 +48,7 @@ export async function printPages(
     } else {
       await printer.add(textExhibitHtml(exhibit));
     }
-    job.onProgress(exhibit.number / exhibits.length);
-    if (job.signal.aborted) return;
+    await advance(exhibit.number / exhibits.length);
   }
 
   await printer.add(verificationHtml(fileName, contentSha256));

@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { TopBar } from '@/components/layout/TopBar';
 import { Text } from '@/components/ui/Text';
+import { formatNearDay } from '@/core/logic/dates/formatDate';
 import { joinFacts } from '@/core/logic/text/wording';
 import { CASE_TYPE_LABELS } from '@/core/models/Case';
 import { NextStepStrip } from '@/features/nextSteps/components/NextStepStrip';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
+import { useNow } from '@/hooks/useRuntime';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { space } from '@/theme/scales';
 
-import { useCurrentCase } from '../../hooks/useCurrentCase';
 import { CaseAmount } from '../CaseAmount';
 
 import { CaseActions } from './CaseActions';
@@ -19,26 +21,35 @@ const LONG_TITLE = 40;
 
 export function CaseHeader(): ReactNode {
   const { claim, balance } = useCurrentCase();
-  const { title, company, type, reference, currency } = claim;
-  const { isShort } = useWindowLayout();
+  const { title, company, type, reference, currency, deadline } = claim;
+  const { isShort, isSplit } = useWindowLayout();
+  const now = useNow();
+  const due = deadline && `Deadline ${formatNearDay(deadline, now)}`;
+  const facts = isShort
+    ? joinFacts(reference, company, due)
+    : joinFacts(company, CASE_TYPE_LABELS[type], reference, due);
 
   return (
     <>
-      <TopBar title={isShort ? title : undefined} actions={<CaseActions />} />
+      <TopBar
+        exit={isSplit ? 'none' : 'back'}
+        title={isShort ? title : undefined}
+        actions={<CaseActions />}
+      />
       <View style={styles.header}>
         {!isShort && (
-          <View>
-            <Text
-              role="heading"
-              variant={title.length > LONG_TITLE ? 'heading' : 'title'}
-              numberOfLines={3}
-            >
-              {title}
-            </Text>
-            <Text variant="small" ink="muted" numberOfLines={2}>
-              {joinFacts(company, CASE_TYPE_LABELS[type], reference)}
-            </Text>
-          </View>
+          <Text
+            role="heading"
+            variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+            numberOfLines={3}
+          >
+            {title}
+          </Text>
+        )}
+        {facts !== '' && (
+          <Text variant="small" ink="muted" numberOfLines={isShort ? 1 : 2}>
+            {facts}
+          </Text>
         )}
         <View style={styles.summary}>
           <CaseAmount
@@ -57,7 +68,7 @@ export function CaseHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.xs, paddingHorizontal: space.md },
+  header: { paddingHorizontal: space.md },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -65,6 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
     rowGap: space.xs,
+    marginTop: space.xs,
   },
   stripBelow: { width: '100%' },
   stripBeside: { flexGrow: 1, flexBasis: 260 },

@@ -31,12 +31,7 @@ export function CaseTabBar({ state, navigation }: CaseTabBarProps): ReactNode {
 
   return (
     <View role="tablist" style={[styles.bar, { borderColor: palette.divider }]}>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
-      >
+      <ScrollView ref={scroller} horizontal persistentScrollbar contentContainerStyle={styles.tabs}>
         {CASE_TABS.map(({ name, title }, index) => {
           const isOpen = index === state.index;
           return (
@@ -62,5 +57,5 @@ const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
   tabs: { flexGrow: 1, paddingHorizontal: space.xs },
   tab: { flexGrow: 1, borderBottomWidth: 3, borderColor: 'transparent' },
-  title: { textAlign: 'center', paddingHorizontal: 6 },
+  title: { textAlign: 'center', paddingHorizontal: space.xs },
 });

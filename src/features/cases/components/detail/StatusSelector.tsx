@@ -7,13 +7,13 @@ import { ChoiceSheet } from '@/components/overlays/ChoiceSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { CASE_STATUS_LABELS, caseSchema } from '@/core/models/Case';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { corner, space } from '@/theme/scales';
 import { usePalette } from '@/theme/usePalette';
 
 import { STATUS_HUES } from '../../caseLooks';
 import { useChangeStatus } from '../../hooks/useChangeStatus';
-import { useCurrentCase } from '../../hooks/useCurrentCase';
 
 const STATUSES = choicesOf(caseSchema.shape.status.options, CASE_STATUS_LABELS);
 
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingVertical: space.sm,
     paddingStart: space.md,
-    paddingEnd: space.sm + space.xs,
+    paddingEnd: space.inner,
     borderRadius: corner.pill,
   },
 });

@@ -4,9 +4,9 @@ import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import { MenuSheet, type MenuItem } from '@/components/overlays/MenuSheet';
 import { Banner } from '@/components/ui/Banner';
-import type { PickedFile } from '@/core/interfaces/Capture';
+import type { Delivery, PickedFile } from '@/core/interfaces/Capture';
 import { useCamera } from '@/features/evidence/hooks/useCamera';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/actions/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useServices } from '@/hooks/useRuntime';
 
@@ -15,9 +15,11 @@ import type { ReceiptStart } from '../../hooks/useDraftReceipt';
 interface Props {
   receipt: ReceiptStart;
   asksAtOnce: boolean;
+  /** What another app shared, if the case is being started for it. */
+  shared: Delivery | null;
 }
 
-export function ReceiptStarter({ receipt, asksAtOnce }: Props): ReactNode {
+export function ReceiptStarter({ receipt, asksAtOnce, shared }: Props): ReactNode {
   const { pickers } = useServices().device;
   const takePhoto = useCamera();
   const sheet = useDisclosure(asksAtOnce);
@@ -32,6 +34,22 @@ export function ReceiptStarter({ receipt, asksAtOnce }: Props): ReactNode {
   if (receipt.read.isBusy)
     return <Banner icon="text-recognition" hue="blue" text="Reading your receipt…" isBusy />;
   if (receipt.summary) return <Banner icon="text-recognition" hue="teal" text={receipt.summary} />;
+
+  if (shared) {
+    const [file] = shared.files;
+    return (
+      <Banner icon="tray-arrow-down" hue="teal" text="What you shared goes into this case.">
+        {file && (
+          <Button
+            look="text"
+            ink="teal"
+            label="Fill in from it"
+            onPress={() => receipt.read.run(file)}
+          />
+        )}
+      </Banner>
+    );
+  }
 
   const sources: MenuItem[] = [
     { icon: 'camera-outline', label: 'Camera', onPress: () => start.run(takePhoto) },

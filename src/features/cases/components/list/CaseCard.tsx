@@ -62,11 +62,11 @@ export function CaseCard({ listed, query, isOpen = false, onPress }: Props): Rea
 
 const styles = StyleSheet.create({
   card: {
-    gap: space.sm + space.xs,
+    gap: space.inner,
     padding: space.md - RING,
     borderWidth: RING,
     borderRadius: corner.card,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm + space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.inner },
   words: { flex: 1 },
 });

@@ -28,5 +28,5 @@ export function EvidenceMatchLine({ caseId, query }: { caseId: string; query: st
 }
 
 const styles = StyleSheet.create({
-  match: { padding: space.sm + space.xs, borderRadius: corner.field },
+  match: { padding: space.inner, borderRadius: corner.field },
 });

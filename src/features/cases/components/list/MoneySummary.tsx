@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Sum } from '@/components/ui/Sum';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/core/logic/money/formatMoney';
 import type { CurrencyTotal } from '@/core/logic/money/totals';
@@ -27,9 +28,9 @@ function Column({ title, ink, totals, sum }: ColumnProps): ReactNode {
         {title}
       </Text>
       {shown.map((total) => (
-        <Text key={total.currency} variant={totals.length > 1 ? 'heading' : 'title'} ink={ink}>
+        <Sum key={total.currency} variant={totals.length > 1 ? 'heading' : 'title'} ink={ink}>
           {formatMoney(total[sum], total.currency, tag)}
-        </Text>
+        </Sum>
       ))}
     </View>
   );
@@ -50,7 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginBottom: space.sm + space.xs,
+    marginBottom: space.inner,
   },
   column: { maxWidth: '100%' },
 });

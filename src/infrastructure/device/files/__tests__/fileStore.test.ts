@@ -139,3 +139,14 @@ describe("the phone's files", () => {
     );
   });
 });
+
+describe('releasing a picked file', () => {
+  it.each([
+    ['cache/scratch/arrivals/a', false],
+    ['documents/evidence/a.jpg', true],
+  ])('at %s leaves it there: %s', async (path, isLeft) => {
+    await files.release(put(path, 'proof'));
+
+    expect(await files.exists(path)).toBe(isLeft);
+  });
+});

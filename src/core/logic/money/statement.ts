@@ -1,15 +1,13 @@
 import type { Case } from '@/core/models/Case';
 import type { Day } from '@/core/models/fields';
-import type { MoneyEntry } from '@/core/models/MoneyEntry';
+import { MONEY_ENTRY_LABELS, type MoneyEntry } from '@/core/models/MoneyEntry';
 
 import { paymentDate } from '../cases/caseDates';
-import { balanceOf, type Balance } from '../money/balance';
+import { earliestFirst } from '../dates/earliestFirst';
 
-export const LINE_LABELS = {
-  original: 'Original charge',
-  charge: 'Further charge',
-  refund: 'Refund received',
-};
+import { balanceOf, type Balance } from './balance';
+
+export const LINE_LABELS = { original: 'Original charge', ...MONEY_ENTRY_LABELS };
 
 export interface StatementLine {
   kind: keyof typeof LINE_LABELS;
@@ -36,5 +34,9 @@ export function statementOf(claim: Case, entries: readonly MoneyEntry[]): Statem
   if (claim.amountMinor !== null) {
     lines.unshift({ kind: 'original', date: paymentDate(claim), amountMinor: claim.amountMinor });
   }
-  return { ...balance, currency: claim.currency, lines };
+  return {
+    ...balance,
+    currency: claim.currency,
+    lines: earliestFirst(lines, (line) => line.date ?? ''),
+  };
 }

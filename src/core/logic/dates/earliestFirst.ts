@@ -1,6 +1,6 @@
 import type { Day, Instant } from '@/core/models/fields';
 
-/** Keeps the order of equals. It avoids `localeCompare`, as no hash may depend on the language. */
+/** Keeps the order of equals. It avoids `localeCompare`, so that no order depends on the language. */
 export function earliestFirst<Item>(
   items: readonly Item[],
   when: (item: Item) => Day | Instant,

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { isRefusal } from '@/core/logic/refusal';
 
-import { useServices, useUi } from './useRuntime';
+import { useServices, useUi } from '../useRuntime';
 
 export type Outcome = { status: string } | void;
 

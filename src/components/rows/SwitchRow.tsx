@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { Row } from '../layout/Row';
-
 import type { ToggleProps } from './CheckRow';
+import { Row } from './Row';
 
 /** The whole row is the control, so the switch inside it only shows the state. */
 export function SwitchRow({ title, detail, isOn, onChange }: ToggleProps): ReactNode {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Ink } from '@/theme/palette';
 import { size, space } from '@/theme/scales';
 
@@ -34,7 +35,8 @@ export function Row({
   onPress,
   ...accessibility
 }: Props): ReactNode {
-  const style = [styles.content, !actions && styles.inset];
+  const isStacked = useWindowLayout().hasLargeText;
+  const style = [styles.content, actions && !isStacked ? styles.besideActions : styles.fullWidth];
   const content = (
     <>
       {leading}
@@ -53,7 +55,7 @@ export function Row({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.stacked : styles.row}>
       {onPress ? (
         <Tappable {...accessibility} onPress={onPress} style={style}>
           {content}
@@ -70,16 +72,17 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { alignItems: 'flex-end' },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: size.touch + space.xs,
-    gap: space.sm + space.xs,
+    gap: space.inner,
     paddingStart: space.md,
-    paddingVertical: space.sm + space.xs,
+    paddingVertical: space.inner,
   },
-  inset: { paddingEnd: space.md },
+  besideActions: { flex: 1 },
+  fullWidth: { width: '100%', paddingEnd: space.md },
   words: { flex: 1 },
-  actions: { flexDirection: 'row', maxWidth: '45%', paddingHorizontal: space.xs },
+  actions: { flexDirection: 'row', paddingHorizontal: space.xs },
 });

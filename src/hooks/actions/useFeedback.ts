@@ -1,6 +1,6 @@
 import type { Question } from '@/store/appStore';
 
-import { useServices, useUi } from './useRuntime';
+import { useServices, useUi } from '../useRuntime';
 
 interface Feedback {
   notify(text: string): void;

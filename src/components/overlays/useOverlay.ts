@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useUi } from './useRuntime';
+import { useUi } from '@/hooks/useRuntime';
 
 /** For a sheet or dialog: puts the keyboard away, and hides the screen under it from screen readers. */
 export function useOverlay(): void {

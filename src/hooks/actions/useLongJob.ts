@@ -2,6 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { LongJob } from '@/core/operations/LongJob';
 
+import { useServices } from '../useRuntime';
+
 export interface RunningJob {
   title: string;
   progress: number;
@@ -15,6 +17,7 @@ interface LongJobRunner {
 
 /** Follows an operation's progress. Leaving the screen cancels it. */
 export function useLongJob(): LongJobRunner {
+  const { system } = useServices().device;
   const [running, setRunning] = useState<RunningJob | null>(null);
   const latest = useRef<AbortController | null>(null);
   useEffect(() => () => latest.current?.abort(), []);
@@ -28,9 +31,11 @@ export function useLongJob(): LongJobRunner {
         setRunning({ title, progress, cancel: () => controller.abort() });
 
       onProgress(0);
+      system.keepAwake(true).catch(system.logFault);
       try {
         return await work({ signal: controller.signal, onProgress });
       } finally {
+        system.keepAwake(false).catch(system.logFault);
         setRunning(null);
       }
     },

@@ -1,6 +1,7 @@
+import { useServices } from '../useRuntime';
+
 import { useAction } from './useAction';
 import { useFeedback } from './useFeedback';
-import { useServices } from './useRuntime';
 
 export function useCopy(): (text: string) => void {
   const { clipboard } = useServices().device;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '../layout/Row';
 import { Icon, type IconName } from '../ui/Icon';
+
+import { Row } from './Row';
 
 interface Props {
   icon: IconName;

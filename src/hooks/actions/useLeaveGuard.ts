@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { goBack } from '@/navigation/routes';
 import type { Question } from '@/store/appStore';
@@ -29,13 +29,22 @@ export function useLeaveGuard(
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const isLeaving = useRef(false);
+  // Work that ends after the screen has closed must not close the screen under it.
+  useEffect(() => {
+    isLeaving.current = false;
+    return () => {
+      isLeaving.current = true;
+    };
+  }, []);
 
   usePreventRemove(isGuarded, async ({ data }) => {
-    if (isLeaving.current || (await confirm(question))) navigation.dispatch(data.action);
+    isLeaving.current ||= await confirm(question);
+    if (isLeaving.current) navigation.dispatch(data.action);
   });
 
   return {
     leave: (navigate = goBack) => {
+      if (isLeaving.current) return;
       isLeaving.current = true;
       navigate();
     },

@@ -1,7 +1,8 @@
 import { viewPdf } from '@/core/operations/files/viewPdf';
 
+import { useServices } from '../useRuntime';
+
 import { useAction } from './useAction';
-import { useServices } from './useRuntime';
 
 export function useViewPdf(): (filePath: string, name: string) => void {
   const services = useServices();

@@ -1,0 +1,3 @@
+import { FullViewScreen } from '@/features/evidence/screens/FullViewScreen';
+
+export default FullViewScreen;

@@ -1,3 +1,0 @@
-import { ImageScreen } from '@/features/evidence/screens/ImageScreen';
-
-export default ImageScreen;

@@ -24,7 +24,7 @@ export const font = {
 } as const;
 
 /** How far text follows the phone's setting. Headings start large, so they need less. */
-export const MAX_TEXT_SCALE = { body: 2, heading: 1.5 } as const;
+export const MAX_TEXT_SCALE = { body: 2, heading: 1.7 } as const;
 
 export const textStyles = {
   display: { fontFamily: font.bold, fontSize: 30, lineHeight: 38 },

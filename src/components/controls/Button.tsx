@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: corner.round,
   },
-  wide: { flexGrow: 1, paddingHorizontal: space.md },
+  wide: { flexGrow: 1 },
   outlined: { borderWidth: 1 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
 import { dayOf, noonOn, today } from '@/core/logic/dates/days';
@@ -42,7 +43,7 @@ function TypedDay({ isMonthFirst, onChoose }: TypedDayProps): ReactNode {
   };
 
   return (
-    <FieldFrame label="Type a date, or tap one below" error={error} ground="card">
+    <FieldFrame label="Type a date" error={error} ground="card">
       <Input
         aria-label="Type a date"
         placeholder={isMonthFirst ? 'MM/DD/YYYY' : 'DD/MM/YYYY'}
@@ -61,6 +62,12 @@ function TypedDay({ isMonthFirst, onChoose }: TypedDayProps): ReactNode {
 export function DayPicker({ title, value, onChange, onClose }: PickerProps<Day>): ReactNode {
   const isAmerican = useLocale().country === 'US';
   const { isShort } = useWindowLayout();
+  const theme = useTheme();
+  // The calendar fades its month's name, which leaves muted text too faint to read.
+  const calendarTheme = {
+    ...theme,
+    colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface },
+  };
   useClosedByLock(onClose);
 
   const choose = (day: Day): void => {
@@ -74,15 +81,17 @@ export function DayPicker({ title, value, onChange, onClose }: PickerProps<Day>)
         <TypedDay isMonthFirst={isAmerican} onChoose={choose} />
       </View>
       <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale="en"
-          startWeekOnMonday={!isAmerican}
-          startYear={YEARS.first}
-          endYear={YEARS.last}
-          date={value ? noonOn(value) : undefined}
-          onChange={({ date }) => date && choose(dayOf(date))}
-        />
+        <ThemeProvider theme={calendarTheme}>
+          <Calendar
+            mode="single"
+            locale="en"
+            startWeekOnMonday={!isAmerican}
+            startYear={YEARS.first}
+            endYear={YEARS.last}
+            date={value ? noonOn(value) : undefined}
+            onChange={({ date }) => date && choose(dayOf(date))}
+          />
+        </ThemeProvider>
       </View>
     </>
   );

@@ -87,7 +87,7 @@ export function Sheet({ title, onClose, height, footer, children }: Props): Reac
 
 const styles = StyleSheet.create({
   anchor: { justifyContent: 'flex-end', marginBottom: 0 },
-  frame: { alignSelf: 'center' },
+  frame: { alignSelf: 'center', borderRadius: corner.card },
   sheet: {
     flexGrow: 1,
     flexShrink: 1,

@@ -4,7 +4,7 @@ import type { Day } from '@/core/models/fields';
 
 import { dayOf, daysBetween } from '../dates/days';
 import { formatNearDay } from '../dates/formatDate';
-import { countOf } from '../text/wording';
+import { countOf, shorten } from '../text/wording';
 
 export interface Due {
   what: 'Deadline' | 'Promise' | 'Reminder';
@@ -49,5 +49,5 @@ function describeWhen(due: Due, now: Date): string {
 /** "Promise 3 days overdue", "Reminder tomorrow: Call them again" */
 export function describeDue(due: Due, now: Date): string {
   const headline = `${due.what} ${describeWhen(due, now)}`;
-  return due.label ? `${headline}: ${due.label}` : headline;
+  return due.label ? `${headline}: ${shorten(due.label, 40)}` : headline;
 }

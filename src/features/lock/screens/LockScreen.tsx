@@ -37,5 +37,6 @@ export function LockScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   wholeWindow: { marginTop: 0, marginBottom: 0 },
-  content: { flex: 1 },
+  // On iOS, Paper's modal passes a height to its inner view, but not `flex`.
+  content: { height: '100%' },
 });

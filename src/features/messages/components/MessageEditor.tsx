@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { DeleteButton } from '@/components/controls/DeleteButton';
@@ -38,18 +37,9 @@ export function MessageEditor({ message }: { message: Message }): ReactNode {
   );
   const footer = (
     <>
-      {!sent && (
-        <View style={styles.ownLine}>
-          <Button
-            look="text"
-            icon="send-check-outline"
-            label="Mark as sent"
-            onPress={act.markSent}
-          />
-        </View>
-      )}
-      <Button look="outlined" icon="content-copy" label="Copy" onPress={act.copy} />
-      <Button icon="share-variant-outline" label="Share" onPress={act.share} />
+      {!sent && <Button look="outlined" label="Mark as sent" onPress={act.markSent} />}
+      <Button look="outlined" label="Copy" onPress={act.copy} />
+      <Button label="Share" onPress={act.share} />
     </>
   );
 
@@ -71,7 +61,3 @@ export function MessageEditor({ message }: { message: Message }): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  ownLine: { width: '100%' },
-});

@@ -15,7 +15,7 @@ export function DueLine({ due }: { due: Due | null }): ReactNode {
   return (
     <View style={styles.line}>
       {due && <Icon name={isLate ? 'alert-circle-outline' : 'clock-outline'} ink={ink} size={16} />}
-      <Text variant="small" ink={ink} numberOfLines={2} style={styles.text}>
+      <Text variant="small" ink={ink} style={styles.text}>
         {due ? describeDue(due, now) : 'Nothing due'}
       </Text>
     </View>

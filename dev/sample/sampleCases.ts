@@ -87,7 +87,6 @@ async function addGym(services: Services, title: string): Promise<void> {
   await updateCase(services, caseId, {
     paymentMethod: 'creditCard',
     cardLastFour: '0000',
-    paidOn: daysAgo(67),
   });
   await addGymEvidence(services, caseId);
   await recordMoney(services, { caseId, kind: 'charge', amountMinor: 7999, date: daysAgo(37) });

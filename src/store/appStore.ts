@@ -69,7 +69,7 @@ export function createAppStore(): AppStore {
           set({ question: null });
           resolve(given);
         };
-        set({ question: { ...question, answer }, notice: null });
+        set({ question: { ...question, answer } });
       }),
     countOverlay: (change) => set({ openOverlays: get().openOverlays + change }),
     filterCases: (changes) => set({ caseFilter: { ...get().caseFilter, ...changes } }),

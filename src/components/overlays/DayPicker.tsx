@@ -8,7 +8,6 @@ import { formatDay } from '@/core/logic/dates/formatDate';
 import { parseDay, YEARS } from '@/core/logic/dates/parseDay';
 import type { Day } from '@/core/models/fields';
 import { useLocale } from '@/hooks/useLocale';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { space } from '@/theme/scales';
 
 import { Button } from '../controls/Button';
@@ -23,6 +22,7 @@ registerTranslation('en', en);
 
 /** Room for a month of six weeks. */
 const CALENDAR_HEIGHT = 440;
+const CONTENT_HEIGHT = 505;
 const SHEET_HEIGHT = 600;
 
 interface TypedDayProps {
@@ -61,7 +61,7 @@ function TypedDay({ isMonthFirst, onChoose }: TypedDayProps): ReactNode {
 
 export function DayPicker({ title, value, onChange, onClose }: PickerProps<Day>): ReactNode {
   const isAmerican = useLocale().country === 'US';
-  const { isShort } = useWindowLayout();
+  const [isCramped, setCramped] = useState(false);
   const theme = useTheme();
   // The calendar fades its month's name, which leaves muted text too faint to read.
   const calendarTheme = {
@@ -98,12 +98,22 @@ export function DayPicker({ title, value, onChange, onClose }: PickerProps<Day>)
   // The calendar's list of years scrolls by itself, so the sheet scrolls only where it has to.
   return (
     <Sheet title={title} height={SHEET_HEIGHT} onClose={onClose}>
-      {isShort ? <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView> : content}
+      <View
+        style={styles.room}
+        onLayout={(event) => setCramped(event.nativeEvent.layout.height < CONTENT_HEIGHT)}
+      >
+        {isCramped ? (
+          <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
+        ) : (
+          content
+        )}
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  room: { flex: 1 },
   typed: { paddingHorizontal: space.md, paddingTop: space.sm },
   input: { flex: 1, minWidth: 0, paddingHorizontal: space.md },
   calendar: { height: CALENDAR_HEIGHT },

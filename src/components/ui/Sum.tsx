@@ -11,5 +11,6 @@ export function Sum(
 }
 
 const styles = StyleSheet.create({
-  sum: { maxWidth: '100%' },
+  // With a fixed line height, iOS can find that no size fits and fall to its smallest.
+  sum: { maxWidth: '100%', lineHeight: undefined },
 });

@@ -38,8 +38,7 @@ export function useLeaveGuard(
   }, []);
 
   usePreventRemove(isGuarded, async ({ data }) => {
-    isLeaving.current ||= await confirm(question);
-    if (isLeaving.current) navigation.dispatch(data.action);
+    if (isLeaving.current || (await confirm(question))) navigation.dispatch(data.action);
   });
 
   return {

@@ -30,13 +30,15 @@ export const expoSecurity: Security = {
     return openPrompt;
   },
 
-  hideInAppSwitcher(isHidden) {
+  async hideInAppSwitcher(isHidden) {
     if (Platform.OS === 'ios') {
       return isHidden
         ? enableAppSwitcherProtectionAsync(FULL_BLUR)
         : disableAppSwitcherProtectionAsync();
     }
-    // Android has one switch for the app switcher and for screenshots.
-    return isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    // Android has one switch for the app switcher and for screenshots. The library skips turning it
+    // on twice, even for a recreated activity's new window, so it is always turned off first.
+    await allowScreenCaptureAsync();
+    if (isHidden) await preventScreenCaptureAsync();
   },
 };

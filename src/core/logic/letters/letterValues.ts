@@ -6,6 +6,7 @@ import type { Settings } from '@/core/models/Settings';
 import type { SupportPromise } from '@/core/models/SupportPromise';
 
 import { formatLongDay } from '../dates/formatDate';
+import { chargesOf } from '../money/charges';
 import { listInWords } from '../text/wording';
 
 import { gap } from './gaps';
@@ -56,23 +57,19 @@ function unkeptPromises(promises: readonly SupportPromise[]): string {
   return lines.length > 0 ? ['I was promised the following:', ...lines].join('\n') : '';
 }
 
-/** The days on which the company was told: by a letter, or when its staff promised something. */
-function contactDates({ messages, promises }: LetterFacts): string {
-  const complaints = messages.filter(
-    ({ templateId }) => !NO_COMPLAINT_TO_THE_COMPANY.includes(templateId),
-  );
-  const days = [
-    ...complaints.flatMap(({ sentOn }) => sentOn ?? []),
-    ...promises.map(({ promisedOn }) => promisedOn),
-  ];
+function contactDates(messages: readonly Message[]): string {
+  const days = messages
+    .filter(({ templateId }) => !NO_COMPLAINT_TO_THE_COMPANY.includes(templateId))
+    .flatMap(({ sentOn }) => sentOn ?? []);
   return listInWords([...new Set(days)].sort().map(formatLongDay));
 }
 
-function cancellationValues(messages: readonly Message[]): Record<string, string> {
-  const sentOn = messages.find(
-    (message) => message.templateId === 'cancelNow' && message.sentOn,
-  )?.sentOn;
-  const day = sentOn && formatLongDay(sentOn);
+/** A notice that was sent after the charge is not the cancellation that the claim rests on. */
+function cancellationValues({ claim, entries, messages }: LetterFacts): Record<string, string> {
+  const notice = messages.find(({ templateId, sentOn }) => templateId === 'cancelNow' && sentOn);
+  const [{ date: chargedOn }] = chargesOf(claim, entries);
+  const sentOn = notice?.sentOn;
+  const day = sentOn && chargedOn && sentOn <= chargedOn ? formatLongDay(sentOn) : null;
   return {
     cancellationDate: day ?? gap('date you cancelled'),
     cancellationMethod: day ? 'written notice' : gap('how you cancelled'),
@@ -89,7 +86,7 @@ export function letterValues(facts: LetterFacts): Record<string, string> {
   const { claim, today } = facts;
   return {
     ...moneyValues(claim, facts.entries, facts.localeTag),
-    ...cancellationValues(facts.messages),
+    ...cancellationValues(facts),
     title: claim.title,
     company: claim.company ?? gap('company'),
     reference: claim.reference ?? gap('reference'),
@@ -98,7 +95,7 @@ export function letterValues(facts: LetterFacts): Record<string, string> {
     promises: facts.promises.map(promiseLine).join('\n') || gap('promises'),
     unkeptPromises: unkeptPromises(facts.promises),
     deliveryDue: claim.expectedOn ? `The order was due by ${formatLongDay(claim.expectedOn)}.` : '',
-    contactDates: contactDates(facts) || gap('date you contacted them'),
+    contactDates: contactDates(facts.messages) || gap('date you contacted them'),
     disputeReason: DISPUTE_REASONS[claim.type] ?? gap('reason'),
     today: formatLongDay(today),
     replyDate: formatLongDay(replyDateFrom(today)),

@@ -3,7 +3,6 @@ import type { Day } from '@/core/models/fields';
 import { MONEY_ENTRY_LABELS, type MoneyEntry } from '@/core/models/MoneyEntry';
 
 import { paymentDate } from '../cases/caseDates';
-import { earliestFirst } from '../dates/earliestFirst';
 
 import { balanceOf, type Balance } from './balance';
 
@@ -37,6 +36,6 @@ export function statementOf(claim: Case, entries: readonly MoneyEntry[]): Statem
   return {
     ...balance,
     currency: claim.currency,
-    lines: earliestFirst(lines, (line) => line.date ?? ''),
+    lines,
   };
 }

@@ -6,8 +6,7 @@ import type { Region } from '@/core/models/Settings';
 import { paymentDate } from '../cases/caseDates';
 import { dayOf, daysBetween, hasDayEnded, plusDays, plusMonths } from '../dates/days';
 import { formatDay } from '../dates/formatDate';
-import { balanceOf } from '../money/balance';
-import { chargesOf } from '../money/charges';
+import { chargesOf, type Charge } from '../money/charges';
 import { countOf } from '../text/wording';
 
 import { LIMIT_RULES, type LimitRule, type Period } from './limitRules';
@@ -31,14 +30,16 @@ const ADD: Record<Period['unit'], (start: Day, length: number) => Day> = {
   year: (start, years) => plusMonths(start, years * 12),
 };
 
-function applies(rule: LimitRule, claim: Case, region: Region, paid: number): boolean {
+function applies(rule: LimitRule, claim: Case, region: Region, charges: Charge[]): boolean {
   const { caseTypes, methods, price } = rule;
   if (rule.region && rule.region !== region) return false;
   if (caseTypes && !caseTypes.includes(claim.type)) return false;
   if (methods && !methods.some((method) => method === claim.paymentMethod)) return false;
   if (rule.spentBy && claim[rule.spentBy]) return false;
   if (!price) return true;
-  return claim.currency === price.currency && paid > price.aboveMinor && paid <= price.upToMinor;
+  const prices =
+    claim.currency === price.currency ? charges.flatMap((charge) => charge.amountMinor ?? []) : [];
+  return prices.some((paid) => paid > price.aboveMinor && paid <= price.upToMinor);
 }
 
 function stateOf(rule: LimitRule, date: Day | null, now: Date): TimeLimit['state'] {
@@ -82,10 +83,9 @@ export function timeLimitsOf(
   now: Date,
 ): TimeLimit[] {
   const charges = chargesOf(claim, entries);
-  const paid = balanceOf(claim, entries)?.chargedMinor ?? 0;
   const chargeDays = [...new Set(charges.map((charge) => charge.date))];
 
-  return LIMIT_RULES.filter((rule) => applies(rule, claim, region, paid))
+  return LIMIT_RULES.filter((rule) => applies(rule, claim, region, charges))
     .flatMap((rule) => {
       const isPerCharge = rule.periods.some((period) => period.from === 'eachCharge');
       if (!isPerCharge) return limitOf(rule, claim, null, now);

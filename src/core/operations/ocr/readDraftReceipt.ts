@@ -29,7 +29,7 @@ export async function readDraftReceipt(
   if (file.status === 'refused') return file;
   if (file.mimeType === 'application/pdf') {
     await discardFiles(services, [file.path]);
-    return refuse('Only a photo can fill in a case. Add the PDF as evidence after you save.');
+    return refuse('That is a PDF, and only a photo can fill in a case.');
   }
 
   const text = await recognizeImage(services, file.path).catch((fault: unknown) => {

@@ -25,6 +25,14 @@ describe('exporting a backup', () => {
     expect(screen.getByText('Last saved to a folder 7 Jan, 10:00')).toBeOnTheScreen();
   });
 
+  it('keeps no copy of a backup that was saved to a folder', async () => {
+    const phone = await writeBackup();
+
+    await tap('Save to a folder');
+
+    expect(phone.device.files.under('cache')).toEqual([]);
+  });
+
   it('claims no save on the strength of the share sheet', async () => {
     await writeBackup();
 

@@ -12,6 +12,7 @@ import type { Instant } from '@/core/models/fields';
 import { exportBackup, type BackupFile } from '@/core/operations/backup/exportBackup';
 import { saveBackupToFolder } from '@/core/operations/backup/saveBackupToFolder';
 import { shareBackup } from '@/core/operations/backup/shareBackup';
+import { discardFiles } from '@/core/operations/files/discardFiles';
 import { useAction } from '@/hooks/actions/useAction';
 import { useFeedback } from '@/hooks/actions/useFeedback';
 import { useLongJob } from '@/hooks/actions/useLongJob';
@@ -20,11 +21,21 @@ import { useNow, useServices } from '@/hooks/useRuntime';
 function BackupReady({ backup, onClose }: { backup: BackupFile; onClose(): void }): ReactNode {
   const services = useServices();
   const { succeed } = useFeedback();
-  const share = useAction('The backup could not be shared.', () => shareBackup(services, backup));
+  const [wasShared, setShared] = useState(false);
+  const close = (): void => {
+    // A shared backup stays until the next launch, because the receiving app may read it late.
+    if (!wasShared) void discardFiles(services, [backup.path]);
+    onClose();
+  };
+
+  const share = useAction('The backup could not be shared.', () => {
+    setShared(true);
+    return shareBackup(services, backup);
+  });
   const save = useAction('The backup could not be saved there.', async () => {
     if ((await saveBackupToFolder(services, backup)) === 'cancelled') return;
     succeed('Backup saved.');
-    onClose();
+    close();
   });
 
   const footer = (
@@ -34,7 +45,7 @@ function BackupReady({ backup, onClose }: { backup: BackupFile; onClose(): void 
     </>
   );
   return (
-    <Sheet title="Keep your backup safe" onClose={onClose} footer={footer}>
+    <Sheet title="Keep your backup safe" onClose={() => !save.isBusy && close()} footer={footer}>
       <Row
         isStrong
         title={backup.fileName}

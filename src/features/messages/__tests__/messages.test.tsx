@@ -99,6 +99,15 @@ describe('a message', () => {
     expect(screen.getByText(/by 21 January 2027/)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Please pay €49.99.', false],
+    ['Please pay €20.00.', true],
+  ])('that says "%s" is flagged as out of date: %s', async (body, isFlagged) => {
+    await openSaved(aMessage({ body, replyBy: '2027-01-21' }));
+
+    expect(screen.queryByText(/no longer fits the case/) !== null).toBe(isFlagged);
+  });
+
   it('is signed as soon as the user adds their name', async () => {
     await openNewLetter();
     await tap('Add your details');

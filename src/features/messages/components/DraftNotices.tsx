@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/ui/Banner';
+import { isOutdated } from '@/core/logic/letters/isOutdated';
 import type { Message } from '@/core/models/Message';
-import { isDraftOutdated } from '@/core/operations/messages/isDraftOutdated';
 import { NoSenderBanner } from '@/features/settings/components/NoSenderBanner';
-import { useQuery } from '@/hooks/useQuery';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
+import { useMoney } from '@/hooks/useLocale';
+import { useNow } from '@/hooks/useRuntime';
 import { routes } from '@/navigation/routes';
 
 interface Props {
@@ -16,12 +18,14 @@ interface Props {
 }
 
 export function DraftNotices({ message, isUntouched }: Props): ReactNode {
-  const isOutdated = useQuery(isDraftOutdated, message.id);
+  const { claim, balance } = useCurrentCase();
+  const money = useMoney(claim.currency);
+  const now = useNow();
   if (isUntouched) return <NoSenderBanner text="It is not signed with your name." />;
-  if (!isOutdated) return null;
+  if (!isOutdated(message, balance && money(balance.outstandingMinor), now)) return null;
 
   return (
-    <Banner icon="update" hue="amber" text="Its reply date or its sums are out of date.">
+    <Banner icon="update" hue="amber" text="Its reply date or its sum no longer fits the case.">
       <Button
         look="text"
         ink="amber"

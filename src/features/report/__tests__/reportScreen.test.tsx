@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { anEmail, CASE_ID } from 'test/builders';
+import { RECEIPT } from 'test/sampleFiles';
 import { openCaseAt, screen, settle, tap } from 'test/user';
 
 async function exportThenOpenSettings() {
@@ -31,6 +32,18 @@ describe('the report screen', () => {
     expect(new Set(phone.device.printer.printed.join().match(/\w+ reply/g))).toEqual(
       new Set(['Second reply']),
     );
+  });
+
+  it('ticks proof that is added while it is open', async () => {
+    const phone = await openCaseAt('report');
+    phone.willPick({ 'receipt.jpg': RECEIPT });
+    await tap('Review');
+    await tap('Add: The receipt');
+    await tap('Files');
+
+    await tap('Back');
+
+    expect(screen.getByRole('checkbox', { name: /receipt.jpg/ })).toBeChecked();
   });
 
   it('names the proof that is still missing', async () => {

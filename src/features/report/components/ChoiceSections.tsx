@@ -32,16 +32,14 @@ const CONTENTS = [
   { key: 'caseNotes', title: 'The case’s notes', detail: 'Private unless you tick this' },
 ] as const;
 
-export function ExhibitChoices({
-  evidence,
-  choices,
-  onChange,
-}: Props & { evidence: readonly Evidence[] }): ReactNode {
-  const now = useNow();
-  const ticked = choices.evidenceIds;
-  const tick = (id: string, isOn: boolean): void =>
-    onChange({ evidenceIds: isOn ? [...ticked, id] : ticked.filter((other) => other !== id) });
+interface ExhibitProps {
+  evidence: readonly Evidence[];
+  ticked: readonly string[];
+  onTick(evidenceId: string, isOn: boolean): void;
+}
 
+export function ExhibitChoices({ evidence, ticked, onTick }: ExhibitProps): ReactNode {
+  const now = useNow();
   return (
     <Section title={`Exhibits: ${ticked.length} of ${evidence.length}`}>
       {evidence.length === 0 && <Row ink="muted" title="This case has no evidence yet." />}
@@ -51,7 +49,7 @@ export function ExhibitChoices({
           title={evidenceTitle(item)}
           detail={evidenceFacts(item, now)}
           isOn={ticked.includes(item.id)}
-          onChange={(isOn) => tick(item.id, isOn)}
+          onChange={(isOn) => onTick(item.id, isOn)}
         />
       ))}
     </Section>

@@ -1,11 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { Screen } from '@/components/layout/Screen';
 import { ProgressDialog } from '@/components/overlays/ProgressDialog';
 import { SwitchRow } from '@/components/rows/SwitchRow';
 import { Card } from '@/components/ui/Card';
-import { defaultChoices, type ReportChoices } from '@/core/logic/report/choices';
 import type { Evidence } from '@/core/models/Evidence';
 import { exportReport, type ExportedReport } from '@/core/operations/report/exportReport';
 import { useAction } from '@/hooks/actions/useAction';
@@ -13,6 +12,8 @@ import { useFeedback } from '@/hooks/actions/useFeedback';
 import { useLongJob } from '@/hooks/actions/useLongJob';
 import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useServices } from '@/hooks/useRuntime';
+
+import { useReportChoices } from '../hooks/useReportChoices';
 
 import { ContentChoices, ExhibitChoices, MessageChoice } from './ChoiceSections';
 import { EarlierReports } from './EarlierReports';
@@ -28,9 +29,7 @@ export function ReportBuilder({ evidence, onExported }: Props): ReactNode {
   const { claim, messages } = useCurrentCase();
   const { succeed } = useFeedback();
   const { running, follow } = useLongJob();
-  const [choices, setChoices] = useState(() => defaultChoices(evidence, messages));
-  const onChange = (changes: Partial<ReportChoices>): void =>
-    setChoices({ ...choices, ...changes });
+  const { choices, onChange, onTick } = useReportChoices(evidence, messages);
 
   const generate = useAction('The report could not be made. Nothing was saved.', async () => {
     const outcome = await follow('Making your report', (job) =>
@@ -44,7 +43,7 @@ export function ReportBuilder({ evidence, onExported }: Props): ReactNode {
   return (
     <Screen title="Report" exit="close" footer={<Button label="Generate" onPress={generate.run} />}>
       <ReportGaps choices={choices} />
-      <ExhibitChoices evidence={evidence} choices={choices} onChange={onChange} />
+      <ExhibitChoices evidence={evidence} ticked={choices.evidenceIds} onTick={onTick} />
       <ContentChoices choices={choices} onChange={onChange} />
       <MessageChoice messages={messages} choices={choices} onChange={onChange} />
       <Card isFlush>

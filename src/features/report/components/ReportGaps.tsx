@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { describeGaps } from '@/core/logic/letters/gaps';
 import { proofChecklist } from '@/core/logic/nextSteps/proofChecklist';
 import type { ReportChoices } from '@/core/logic/report/choices';
+import { isActive } from '@/core/models/Case';
 import { PROOF_ITEM_LABELS } from '@/core/models/ProofLink';
 import { listProofLinks } from '@/core/operations/nextSteps/proofLinks';
 import { NoSenderBanner } from '@/features/settings/components/NoSenderBanner';
@@ -26,7 +27,7 @@ export function ReportGaps({ choices }: { choices: ReportChoices }): ReactNode {
 
   return (
     <>
-      {missing.length > 0 && (
+      {isActive(claim.status) && missing.length > 0 && (
         <Banner
           icon="format-list-checks"
           hue="amber"
@@ -36,7 +37,7 @@ export function ReportGaps({ choices }: { choices: ReportChoices }): ReactNode {
             look="text"
             ink="amber"
             label="Review"
-            onPress={() => router.replace(routes.nextSteps(claim.id))}
+            onPress={() => router.navigate(routes.nextSteps(claim.id))}
           />
         </Banner>
       )}

@@ -110,11 +110,21 @@ describe('letters', () => {
     expect(fill('{contactDates}', { messages })).toBe('2 December 2026');
   });
 
-  it('take the day of cancelling from the notice that was sent', () => {
-    const messages = [aMessage({ templateId: 'cancelNow', sentOn: '2026-10-15' })];
+  it.each([
+    ['2026-10-15', '15 October 2026'],
+    ['2027-01-05', gap('date you cancelled')],
+  ])('rest on a notice of %s only if it came before the charge', (sentOn, date) => {
+    const claim = aCase({ type: 'cancellation', incidentDate: '2026-11-02' });
+    const messages = [aMessage({ templateId: 'cancelNow', sentOn })];
 
-    expect(fill(TEMPLATES.cancellationDispute.body, { messages })).toContain(
-      'on 15 October 2026 by written notice',
+    expect(fill('{cancellationDate}', { claim, messages })).toBe(date);
+  });
+
+  it('take the case’s own amount for the purchase, even after an earlier deposit', () => {
+    const claim = aCase({ incidentDate: '2027-01-04' });
+
+    expect(fill('{amount}', { claim, entries: [aMoneyEntry({ date: '2026-12-01' })] })).toBe(
+      '€49.99',
     );
   });
 

@@ -52,6 +52,7 @@ describe('parseAmount', () => {
     ['48.5', 'JPY', 'An amount in JPY has no decimals.'],
     ['$49.99', 'EUR', 'Enter the amount in EUR.'],
     ['49.99 usd', 'EUR', 'Enter the amount in EUR.'],
+    ['A$49.99', 'USD', 'Enter the amount in USD.'],
     ['-5', 'EUR', 'The amount cannot be negative.'],
     ['1000000.01', 'USD', 'The amount cannot be more than $1,000,000.00.'],
     ['100000001', 'JPY', 'The amount cannot be more than ¥100,000,000.'],

@@ -132,6 +132,10 @@ describe('which date is the purchase’s', () => {
 });
 
 describe('an everyday word that starts like a month', () => {
+  it('is a month before a full year', () => {
+    expect(dateOf('12 OUT 2026 14:02')).toBe('2026-10-12');
+  });
+
   it.each(['Check out 12/24', '2 LED 24 W'])('makes no date of "%s"', (text) => {
     expect(dateOf(text)).toBeNull();
   });

@@ -17,12 +17,11 @@ const MONTH_NAMES = [
   'december dezember décembre diciembre dicembre dezembro desember grudnia prosince',
 ].map((names) => fold(names).split(' '));
 
-// The starts of Portuguese, Czech and Polish months, but far more often English words.
-const EVERYDAY_WORDS = ['out', 'led', 'list', 'lip', 'pro', 'pros', 'dub'];
+// The starts of Portuguese, Czech and Polish months, but English words unless a full year follows.
+export const EVERYDAY_WORDS = ['out', 'led', 'list', 'lip', 'pro', 'pros', 'dub'];
 
 /** The month, from 1, that a folded name or its first letters stand for. */
 export function monthNamed(word: string): number | null {
-  if (EVERYDAY_WORDS.includes(word)) return null;
   const index = MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(word)));
   return index < 0 ? null : index + 1;
 }

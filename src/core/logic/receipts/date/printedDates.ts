@@ -4,7 +4,7 @@ import type { Day } from '@/core/models/fields';
 
 import { fold } from '../../search/fold';
 
-import { monthNamed } from './dateWords';
+import { EVERYDAY_WORDS, monthNamed } from './dateWords';
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
@@ -62,6 +62,7 @@ const LAYOUTS = [
 ];
 
 function toDay(yearPart: string, monthPart: string, dayPart: string): Day | null {
+  if (yearPart.length === 2 && EVERYDAY_WORDS.includes(monthPart)) return null;
   const year = Number(yearPart.length === 2 ? `20${yearPart}` : yearPart);
   const month = /\d/.test(monthPart) ? Number(monthPart) : monthNamed(monthPart);
   const day = Number(dayPart);

@@ -1,6 +1,8 @@
+import { currenciesOf } from '@/core/logic/money/currenciesOf';
+
 import { best } from '../best';
 
-import { countryOf, currenciesOf } from './currencySigns';
+import { countryOf } from './currencySigns';
 import { decimalsOf, hasCents } from './figures';
 import type { Amount } from './findAmounts';
 import { isTotal } from './roleOf';

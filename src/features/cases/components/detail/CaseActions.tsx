@@ -8,7 +8,7 @@ import { useDelete } from '@/hooks/actions/useDelete';
 import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useServices } from '@/hooks/useRuntime';
-import { routes } from '@/navigation/routes';
+import { goBack, routes } from '@/navigation/routes';
 
 import { CaseDetailsSheet } from './CaseDetailsSheet';
 
@@ -22,7 +22,7 @@ export function CaseActions(): ReactNode {
   const askAndDelete = useDelete({
     thing: 'case',
     consequence: `“${title}” is deleted with its evidence, reminders and reports. This cannot be undone.`,
-    leave: () => router.dismissTo(routes.cases),
+    leave: goBack,
     remove: () => deleteCase(services, id),
   });
 

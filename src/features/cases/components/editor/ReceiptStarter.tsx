@@ -36,7 +36,7 @@ export function ReceiptStarter({ receipt, asksAtOnce, shared }: Props): ReactNod
   if (receipt.summary) return <Banner icon="text-recognition" hue="teal" text={receipt.summary} />;
 
   if (shared) {
-    const [file] = shared.files;
+    const file = shared.files.find(({ name }) => !name?.toLowerCase().endsWith('.pdf'));
     return (
       <Banner icon="tray-arrow-down" hue="teal" text="What you shared goes into this case.">
         {file && (

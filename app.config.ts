@@ -49,6 +49,9 @@ const config: ExpoConfig = {
     './plugins/withoutAndroidTransfer',
     './plugins/withOfflineAndroidRelease',
     './plugins/withShareExtensionName',
+    './plugins/withoutRepeatedShares',
+    // An app built with the iOS 27 SDK stops at launch unless it adopts scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // The app is in English, so an Arabic or Hebrew phone must not mirror it.
     ['expo-localization', { supportsRTL: false }],
     ['expo-router', { root: 'app' }],

@@ -1,9 +1,12 @@
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
+import config from '../../app.config';
+
 import { check, inTempFolder, REPOSITORY, runExpo } from './support';
 
 const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'plugins', 'assets'];
+const MAIN_ACTIVITY = `main/java/${config.android?.package?.replaceAll('.', '/')}/MainActivity.kt`;
 
 /** Works on a copy, because prebuild edits package.json and overwrites android/ and ios/. */
 function prebuildIn(project: string): void {
@@ -59,6 +62,10 @@ function checkAndroid(sources: string): void {
     'Android keeps what the camera and the lock need',
     !['CAMERA', 'WRITE_EXTERNAL_STORAGE', 'USE_BIOMETRIC', 'DETECT_SCREEN_CAPTURE'].some(isRemoved),
   );
+  check(
+    'Android takes a share once',
+    read(sources, MAIN_ACTIVITY).includes('LAUNCHED_FROM_HISTORY'),
+  );
   check('Android may set exact alarms', isDeclared('SCHEDULE_EXACT_ALARM'));
   check(
     "Android stays out of Google's backup",
@@ -88,6 +95,7 @@ function checkIos(ios: string): void {
       textIn(info, `NS${use}UsageDescription`).startsWith('Claimfolio '),
     ),
   );
+  check('iOS adopts scenes, as its SDK 27 demands', info.includes('UIApplicationSceneManifest'));
   check('iOS has no microphone', !info.includes('NSMicrophoneUsageDescription'));
   check(
     'iOS is entitled to its app group and not to push',

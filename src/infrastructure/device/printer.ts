@@ -7,7 +7,7 @@ import { createQueue } from '@/core/logic/queue';
 import { moveIn } from './files/appFolders';
 import { expoFiles } from './files/fileStore';
 
-const TIMEOUT_MS = 120_000;
+const TIMEOUT_MS = 60_000;
 
 /** iOS takes margins as an option and Android as CSS. Giving either both could double them. */
 function printOptions(html: string, { width, height, margins }: Paper): FilePrintOptions {
@@ -38,7 +38,9 @@ export const expoPrinter: Printer = {
     enqueue(async () => {
       // A print that failed or was cut short leaves its file in the library's folder.
       await expoFiles.remove('cache/Print');
-      const { uri } = await printInTime(printOptions(html, paper));
+      const options = printOptions(html, paper);
+      // Android can collect the library's web view as garbage in mid-print, so it gets a second try.
+      const { uri } = await printInTime(options).catch(() => printInTime(options));
       await moveIn(uri, target);
     }),
 };

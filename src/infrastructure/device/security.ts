@@ -5,13 +5,25 @@ import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { Security } from '@/core/interfaces/Security';
 
 const FULL_BLUR = 1;
 
 let openPrompt: Promise<boolean> | null = null;
+
+/** Android drops a prompt that is asked for in the background, and then never answers another. */
+function untilInFront(): Promise<void> {
+  if (AppState.currentState !== 'background') return Promise.resolve();
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
 
 export const expoSecurity: Security = {
   async unlockMethod() {
@@ -22,7 +34,8 @@ export const expoSecurity: Security = {
 
   // A second prompt would cancel the first, so a second caller waits for the same answer.
   authenticate(reason) {
-    openPrompt ??= authenticateAsync({ promptMessage: reason, disableDeviceFallback: false })
+    openPrompt ??= untilInFront()
+      .then(() => authenticateAsync({ promptMessage: reason, disableDeviceFallback: false }))
       .then(({ success }) => success)
       .finally(() => {
         openPrompt = null;

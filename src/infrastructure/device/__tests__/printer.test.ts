@@ -67,8 +67,16 @@ describe("the phone's printer", () => {
     });
   });
 
+  it('tries a failed print once more', async () => {
+    library.mockRejectedValueOnce(new Error('An error occurred while writing the PDF data'));
+
+    await print();
+
+    expect(library).toHaveBeenCalledTimes(2);
+  });
+
   it('gives up on a print that never answers', async () => {
-    library.mockImplementationOnce(neverAnswer);
+    library.mockImplementation(neverAnswer);
 
     const outcome = print().catch(String);
     await jest.runAllTimersAsync();
@@ -86,7 +94,7 @@ describe("the phone's printer", () => {
   });
 
   it('prints again after giving up', async () => {
-    library.mockImplementationOnce(neverAnswer);
+    library.mockImplementationOnce(neverAnswer).mockImplementationOnce(neverAnswer);
 
     const outcomes = Promise.allSettled([print(), print()]);
     await jest.runAllTimersAsync();

@@ -5,6 +5,7 @@ import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
+import { AppState } from 'react-native';
 
 import { expoSecurity } from '../security';
 
@@ -55,6 +56,18 @@ describe('unlocking', () => {
     await Promise.all([expoSecurity.authenticate('Unlock'), expoSecurity.authenticate('Unlock')]);
 
     expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('holds the prompt until the app is in front', async () => {
+    AppState.currentState = 'background';
+    const answer = expoSecurity.authenticate('Unlock');
+    await new Promise((resolve) => setImmediate(resolve));
+    expect(authenticateAsync).not.toHaveBeenCalled();
+
+    AppState.currentState = 'active';
+    jest.mocked(AppState.addEventListener).mock.lastCall[1]('active');
+
+    expect(await answer).toBe(true);
   });
 
   it('never reuses an earlier success', async () => {

@@ -23,6 +23,10 @@ const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], exif: true };
 // Android's photo picker throws when it is asked to allow more.
 const MAX_PHOTOS_AT_ONCE = 100;
 
+const LIBRARY_FOLDER = 'cache/ImagePicker';
+
+let isPicking = false;
+
 /** EXIF writes "2026:12:02 18:04:00", and a camera whose clock was never set writes zeros. */
 function dayTaken({ exif }: ImagePickerAsset): Day | null {
   const day = String(exif?.DateTimeOriginal).slice(0, 10).replaceAll(':', '-');
@@ -41,9 +45,17 @@ async function collect(result: ImagePickerResult): Promise<PickedFile[]> {
       takenOn: dayTaken(asset),
     });
   }
-  // Whatever is still there comes from a pick that was cut short.
-  await expoFiles.remove('cache/ImagePicker').catch(phoneSystem.logFault);
+  await expoFiles.remove(LIBRARY_FOLDER).catch(phoneSystem.logFault);
   return photos;
+}
+
+async function pick(launch: () => Promise<ImagePickerResult>): Promise<PickedFile[]> {
+  isPicking = true;
+  try {
+    return await collect(await launch());
+  } finally {
+    isPicking = false;
+  }
 }
 
 export async function takePhoto(): Promise<CameraOutcome> {
@@ -51,7 +63,7 @@ export async function takePhoto(): Promise<CameraOutcome> {
   if (!granted) return { status: 'denied' };
 
   try {
-    const [photo] = await collect(await launchCameraAsync(OPTIONS));
+    const [photo] = await pick(() => launchCameraAsync(OPTIONS));
     return photo ? { status: 'taken', file: { ...photo, name: null } } : { status: 'cancelled' };
   } catch (fault) {
     // Android 7 to 9 also ask for storage as the camera opens.
@@ -64,18 +76,27 @@ export async function pickPhotos(limit: number): Promise<PickedFile[]> {
   // To the library, a limit of 0 means no limit.
   if (limit < 1) return [];
 
-  const result = await launchImageLibraryAsync({
-    ...OPTIONS,
-    allowsMultipleSelection: true,
-    selectionLimit: Math.min(limit, MAX_PHOTOS_AT_ONCE),
-  });
-  return collect(result);
+  const selectionLimit = Math.min(limit, MAX_PHOTOS_AT_ONCE);
+  return pick(() =>
+    launchImageLibraryAsync({ ...OPTIONS, allowsMultipleSelection: true, selectionLimit }),
+  );
+}
+
+/** The library remembers nothing of a killed process, but the camera wrote into its folder. */
+async function takeLeftBehind(): Promise<PickedFile[]> {
+  const photos: PickedFile[] = [];
+  for (const path of await expoFiles.list(LIBRARY_FOLDER)) {
+    const sizeBytes = await expoFiles.size(path);
+    const uri = await adoptCopy(expoFiles.uriOf(path));
+    if (sizeBytes > 0) photos.push({ uri, name: null, sizeBytes, takenOn: null });
+  }
+  return photos;
 }
 
 /** What was taken or picked after Android had killed the app behind the camera or the picker. */
 export async function takeStrandedPhotos(): Promise<PickedFile[]> {
   const result = await getPendingResultAsync();
-  if (result === null) return [];
+  if (result === null) return isPicking ? [] : takeLeftBehind();
   if ('code' in result) throw new Error(result.message);
 
   const photos = await collect(result);

@@ -7,6 +7,7 @@ import { fileAt } from '../files/appFolders';
 
 const CANCELLED_ON_ANDROID = 'ERR_PICKER_CANCELLED';
 const CANCELLED_ON_IOS = 'ERR_FILE_PICKING_CANCELLED';
+const NAME_TAKEN_ON_ANDROID = 'ERR_DESTINATION_ALREADY_EXISTS';
 
 type Entry = File | Directory;
 
@@ -24,12 +25,24 @@ function findNamed(entries: Entry[], name: string): Entry | undefined {
   return entries.find((entry) => entry.name === name || entry.name.endsWith(`:${name}`));
 }
 
-function freeNameIn(folder: Directory, file: File): string {
-  const entries = folder.list();
-  const { name: stem, ext } = Paths.parse(file);
-  let name = file.name;
-  for (let number = 2; findNamed(entries, name); number += 1) name = `${stem}-${number}${ext}`;
-  return name;
+/** Android copies into a picked folder only under the source's name, so the source borrows one. */
+async function copyAs(file: File, folder: Directory, name: string): Promise<'saved' | 'nameTaken'> {
+  if (findNamed(folder.list(), name)) return 'nameTaken';
+
+  const ownName = file.name;
+  if (name !== ownName) file.rename(name);
+  try {
+    await file.copy(folder);
+    return 'saved';
+  } catch (fault) {
+    // A cloud drive lists ids in place of names, so only the copy finds out.
+    if (hasCode(fault, NAME_TAKEN_ON_ANDROID)) return 'nameTaken';
+    // Half a backup must not pass for a whole one.
+    findNamed(folder.list(), name)?.delete();
+    throw fault;
+  } finally {
+    if (name !== ownName) file.rename(ownName);
+  }
 }
 
 /** The copy is native and streamed, whatever its size. It never replaces a file of the user's. */
@@ -37,19 +50,11 @@ export async function saveToFolder(path: AppPath): Promise<'saved' | 'cancelled'
   const folder = await pickFolder();
   if (!folder) return 'cancelled';
 
-  // Android copies into a picked folder only under the source's name, so the source borrows one.
   const file = fileAt(path);
-  const ownName = file.name;
-  const freeName = freeNameIn(folder, file);
-  if (freeName !== ownName) file.rename(freeName);
-  try {
-    await file.copy(folder);
-    return 'saved';
-  } catch (fault) {
-    // Half a backup must not pass for a whole one.
-    findNamed(folder.list(), freeName)?.delete();
-    throw fault;
-  } finally {
-    if (freeName !== ownName) file.rename(ownName);
+  const { name: stem, ext } = Paths.parse(file);
+  let outcome = await copyAs(file, folder, file.name);
+  for (let number = 2; outcome === 'nameTaken'; number += 1) {
+    outcome = await copyAs(file, folder, `${stem}-${number}${ext}`);
   }
+  return outcome;
 }

@@ -7,13 +7,14 @@ import {
 
 import { codedError, emptyAppFolders, putFile, textAt } from '../../__tests__/support/phone';
 import { expoFiles } from '../../files/fileStore';
-import { pickPhotos, takePhoto } from '../imagePicker';
+import { pickPhotos, takePhoto, takeStrandedPhotos } from '../imagePicker';
 
 jest.mock('expo-file-system/legacy', () =>
   jest.requireActual('../../__tests__/support/legacyFileSystem'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -114,5 +115,36 @@ describe('the photo library', () => {
 
   it('gives no files when the user backs out', async () => {
     expect(await pickPhotos(5)).toEqual([]);
+  });
+});
+
+describe("a file in the library's folder", () => {
+  const leaveFile = (text) => putFile(expoFiles.uriOf('cache/ImagePicker/7A.jpeg'), text);
+
+  it('is recovered as a photo that a killed app never received', async () => {
+    leaveFile('photo');
+
+    const [photo] = await takeStrandedPhotos();
+
+    expect(textAt(photo.uri)).toBe('photo');
+  });
+
+  it('is no photo when the camera wrote nothing to it', async () => {
+    leaveFile('');
+
+    expect(await takeStrandedPhotos()).toEqual([]);
+  });
+
+  it('is left to a pick that is still under way', async () => {
+    let stranded;
+    jest.mocked(launchCameraAsync).mockImplementationOnce(async () => {
+      const uri = leaveFile('photo');
+      stranded = await takeStrandedPhotos();
+      return { canceled: false, assets: [{ uri }] };
+    });
+
+    await takePhoto();
+
+    expect(stranded).toEqual([]);
   });
 });

@@ -46,6 +46,16 @@ describe('saving to a folder', () => {
     });
   });
 
+  it('numbers the copy when only the drive knows that its name is taken', async () => {
+    jest
+      .spyOn(File.prototype, 'copy')
+      .mockRejectedValueOnce(codedError('ERR_DESTINATION_ALREADY_EXISTS'));
+
+    await saveToFolder(BACKUP);
+
+    expect(folderContents()).toEqual({ 'Backup-2.json': 'today' });
+  });
+
   it('leaves the source under its own name, to be shared as well', async () => {
     putFile(`${FOLDER}/Backup.json`, 'first');
 

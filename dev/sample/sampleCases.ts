@@ -1,14 +1,15 @@
 import { momentOn, plusDays, today } from '@/core/logic/dates/days';
 import { formatDay, formatLongDay } from '@/core/logic/dates/formatDate';
+import { draftMessage } from '@/core/logic/letters/draftMessage';
 import { gap } from '@/core/logic/letters/gaps';
 import type { Day } from '@/core/models/fields';
 import { changeStatus } from '@/core/operations/cases/changeStatus';
 import { createCase, type CaseFields } from '@/core/operations/cases/createCase';
+import { openCase } from '@/core/operations/cases/openCase';
 import { updateCase } from '@/core/operations/cases/updateCase';
 import { addFiles } from '@/core/operations/evidence/addFiles';
 import { addText } from '@/core/operations/evidence/addText';
 import { logCall } from '@/core/operations/evidence/logCall';
-import { draftMessage } from '@/core/operations/messages/draftMessage';
 import { markMessageSent } from '@/core/operations/messages/markMessageSent';
 import { saveMessage } from '@/core/operations/messages/saveMessage';
 import { recordMoney } from '@/core/operations/nextSteps/recordMoney';
@@ -63,8 +64,11 @@ async function addGymEvidence(services: Services, caseId: string): Promise<void>
 }
 
 async function sendGymLetter(services: Services, caseId: string): Promise<void> {
-  const id = services.device.crypto.randomId();
-  const draft = await draftMessage(services, id, caseId, 'cancellationDispute');
+  const { crypto, system } = services.device;
+  const opened = await openCase(services, caseId);
+  if (!opened) throw new Error('The sample case is gone.');
+  const facts = { ...opened, today: today(), localeTag: system.locale().tag };
+  const draft = draftMessage(crypto.randomId(), 'cancellationDispute', facts);
   const dates = { sentOn: daysAgo(23), replyBy: daysAgo(9) };
   const body = draft.body
     .replace(gap('date you cancelled'), formatLongDay(daysAgo(71)))

@@ -10,7 +10,7 @@ export interface Cancelled {
 }
 
 /** Thrown from wherever the work stands, which also rolls back a transaction around it. */
-export class JobCancelled extends Error {}
+class JobCancelled extends Error {}
 
 /** Reports a fraction from 0 to 1. Throws `JobCancelled` once the user has cancelled. */
 export type Advance = (fraction: number) => Promise<void>;

@@ -9,6 +9,8 @@ import { AppState, Platform } from 'react-native';
 
 import type { Security } from '@/core/interfaces/Security';
 
+import { phoneSystem } from './system';
+
 const FULL_BLUR = 1;
 
 let openPrompt: Promise<boolean> | null = null;
@@ -17,9 +19,8 @@ let openPrompt: Promise<boolean> | null = null;
 function untilInFront(): Promise<void> {
   if (AppState.currentState !== 'background') return Promise.resolve();
   return new Promise((resolve) => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
-      subscription.remove();
+    const stop = phoneSystem.onPresenceChange(() => {
+      stop();
       resolve();
     });
   });

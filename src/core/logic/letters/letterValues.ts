@@ -13,7 +13,7 @@ import { gap } from './gaps';
 import { moneyValues } from './moneyValues';
 import { replyDateFrom } from './replyDate';
 
-interface LetterFacts {
+export interface LetterFacts {
   claim: Case;
   entries: readonly MoneyEntry[];
   promises: readonly SupportPromise[];

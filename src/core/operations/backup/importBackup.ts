@@ -4,7 +4,7 @@ import { sweepOrphans } from '../files/sweepOrphans';
 import {
   between,
   followJob,
-  JobCancelled,
+  unlessCancelled,
   type Advance,
   type Cancelled,
   type LongJob,
@@ -40,21 +40,26 @@ export async function importBackup(
   mode: ImportMode,
   job: LongJob,
 ): Promise<Imported | Cancelled> {
-  const advance = followJob(job);
   try {
-    await placeFiles(services, staged, between(0, 0.3, advance));
-    const imported = await storeRows(services, staged, mode, between(0.3, 1, advance));
-    await reconcileNotifications(services);
-    await services.storage.scrub().catch(services.device.system.logFault);
-    startOcr(services);
-    return imported;
-  } catch (error) {
-    if (error instanceof JobCancelled) return { status: 'cancelled' };
-    throw error;
+    return await unlessCancelled(restore(services, staged, mode, followJob(job)));
   } finally {
     await discardStagedBackup(services, staged);
     await sweepOrphans(services).catch(services.device.system.logFault);
   }
+}
+
+async function restore(
+  services: Services,
+  staged: StagedBackup,
+  mode: ImportMode,
+  advance: Advance,
+): Promise<Imported> {
+  await placeFiles(services, staged, between(0, 0.3, advance));
+  const imported = await storeRows(services, staged, mode, between(0.3, 1, advance));
+  await reconcileNotifications(services);
+  await services.storage.scrub().catch(services.device.system.logFault);
+  startOcr(services);
+  return imported;
 }
 
 async function placeFiles(

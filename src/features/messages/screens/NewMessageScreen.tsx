@@ -2,18 +2,19 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { GoneScreen } from '@/components/layout/GoneScreen';
+import { dayOf } from '@/core/logic/dates/days';
+import { draftMessage } from '@/core/logic/letters/draftMessage';
 import { messageSchema, type TemplateId } from '@/core/models/Message';
-import { draftMessage } from '@/core/operations/messages/draftMessage';
 import { useCurrentCase } from '@/hooks/useCurrentCase';
-import { useQuery } from '@/hooks/useQuery';
-import { useServices } from '@/hooks/useRuntime';
+import { useLocale } from '@/hooks/useLocale';
+import { useNow, useServices } from '@/hooks/useRuntime';
 
 import { MessageEditor } from '../components/MessageEditor';
 
 function Draft({ templateId }: { templateId: TemplateId }): ReactNode {
   const [id] = useState(useServices().device.crypto.randomId);
-  const draft = useQuery(draftMessage, id, useCurrentCase().claim.id, templateId);
-  return draft && <MessageEditor message={draft} />;
+  const facts = { ...useCurrentCase(), today: dayOf(useNow()), localeTag: useLocale().tag };
+  return <MessageEditor message={draftMessage(id, templateId, facts)} />;
 }
 
 export function NewMessageScreen(): ReactNode {

@@ -3,14 +3,12 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/ui/Banner';
-import { getSettings } from '@/core/operations/settings/getSettings';
-import { useQuery } from '@/hooks/useQuery';
+import { useCurrentCase } from '@/hooks/useCurrentCase';
 import { routes } from '@/navigation/routes';
 
 /** Leads to "Your details" for as long as the user has given no name. */
 export function NoSenderBanner({ text }: { text: string }): ReactNode {
-  const settings = useQuery(getSettings);
-  if (!settings || settings.senderName) return null;
+  if (useCurrentCase().settings.senderName) return null;
 
   return (
     <Banner icon="account-outline" hue="blue" text={text}>

@@ -13,6 +13,7 @@ import {
 import { z } from 'zod';
 
 import type { Notifications, PlannedNotification } from '@/core/interfaces/Notifications';
+import { hasFired } from '@/core/logic/reminders/notifications';
 
 import { phoneSystem } from '../system';
 
@@ -27,14 +28,10 @@ function planOf({ identifier, content }: NotificationRequest): PlannedNotificati
   return { id: identifier, title: content.title ?? '', body: content.body ?? '', ...data };
 }
 
-function isAhead({ fireAt }: PlannedNotification): boolean {
-  return new Date(fireAt) > new Date();
-}
-
 async function schedule(plan: PlannedNotification): Promise<string> {
   await ensureChannel();
   // Android would accept it, and then drop it without a word.
-  if (!isAhead(plan)) throw new Error('The time has passed.');
+  if (hasFired(plan, new Date())) throw new Error('The time has passed.');
 
   const { id, caseId, title, body, fireAt } = plan;
   return scheduleNotificationAsync({
@@ -86,7 +83,8 @@ export function createExpoNotifications(): Notifications {
     // A force stop wipes Android's alarms but not the library's list, so each launch sets them again.
     if (!areAlarmsSet) {
       areAlarmsSet = true;
-      for (const plan of plans.filter(isAhead)) await schedule(plan).catch(phoneSystem.logFault);
+      const ahead = plans.filter((plan) => !hasFired(plan, new Date()));
+      for (const plan of ahead) await schedule(plan).catch(phoneSystem.logFault);
     }
     return plans;
   }

@@ -4,21 +4,19 @@ import { inScratch } from '@/core/logic/paths';
 import { refuse, type Refusal } from '@/core/logic/refusal';
 
 import { discardFiles } from '../../files/discardFiles';
-import { JobCancelled, type Cancelled } from '../../LongJob';
+import { unlessCancelled, type Cancelled } from '../../LongJob';
 import type { Services } from '../../Services';
 
 /** Gives the work a scratch folder, which is kept only if the work succeeds. */
-export async function inNewFolder<Result>(
+export function inNewFolder<Result>(
   services: Services,
   work: (folder: AppPath) => Promise<Result>,
 ): Promise<Result | Refusal | Cancelled> {
   const folder = inScratch(services.device.crypto.randomId());
-  try {
-    return await work(folder);
-  } catch (error) {
+  const clearUp = async (error: unknown): Promise<Refusal> => {
     await discardFiles(services, [folder]);
     if (error instanceof BackupRefused) return refuse(error.message);
-    if (error instanceof JobCancelled) return { status: 'cancelled' };
     throw error;
-  }
+  };
+  return unlessCancelled(work(folder).catch(clearUp));
 }

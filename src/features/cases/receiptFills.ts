@@ -36,7 +36,7 @@ export function fillsFrom(
 
   fillIfEmpty('title', titleFor(typed.type, typed.company || reading.merchant), null);
   fillIfEmpty('company', reading.merchant, 'company');
-  const total = amountIn(reading, typed.currency);
+  const total = amountIn(reading);
   // A figure means nothing in another currency, so the two are taken together or not at all.
   if (total && !typed.amount && (!isCurrencyChosen || total.currency === typed.currency)) {
     fillIfEmpty('amount', formatFigure(total.amountMinor, total.currency, decimalMark), 'amount');

@@ -14,12 +14,11 @@ export interface FoundDetail {
 }
 
 /** A reading's total as a case holds it. Null when there is none, or a case cannot hold it. */
-export function amountIn(
-  { total, currency: printedCurrency }: ReceiptReading,
-  fallbackCurrency: string,
-): { amountMinor: number; currency: string } | null {
-  if (total === null) return null;
-  const currency = printedCurrency ?? fallbackCurrency;
+export function amountIn({
+  total,
+  currency,
+}: ReceiptReading): { amountMinor: number; currency: string } | null {
+  if (total === null || currency === null) return null;
   const amount = parseAmount(total, currency, { tag: 'en', decimalMark: '.' });
   return amount.status === 'read' ? { amountMinor: amount.minor, currency } : null;
 }
@@ -31,7 +30,7 @@ export function detailsLacking(
   { isCurrencyFixed, localeTag }: { isCurrencyFixed: boolean; localeTag: string },
 ): FoundDetail[] {
   const { merchant, date, reference } = reading;
-  const amount = amountIn(reading, claim.currency);
+  const amount = amountIn(reading);
   const fitsCurrency = !isCurrencyFixed || amount?.currency === claim.currency;
   const details: FoundDetail[] = [];
 

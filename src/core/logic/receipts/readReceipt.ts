@@ -17,7 +17,7 @@ export interface ReceiptReading {
   merchant: string | null;
   /** With "." and no grouping, and no more decimals than the currency has: "1234.50". */
   total: string | null;
-  /** The one that is printed, or the phone's for a total that is printed without one. */
+  /** The one that is printed, or the expected one for a total that is printed without one. */
   currency: string | null;
   date: Day | null;
   reference: string | null;
@@ -27,18 +27,19 @@ export interface ReceiptReading {
 export function readReceipt(
   text: string,
   locale: Pick<PhoneLocale, 'tag' | 'country' | 'currency'>,
+  expectedCurrency: string | null = locale.currency,
 ): ReceiptReading {
   const rows = toRows(text);
   const amounts = findAmounts(rows);
   const shopCountry = findCountry(rows);
-  const phoneCurrency = locale.currency && isCurrency(locale.currency) ? locale.currency : null;
-  const printedCurrency = findCurrency(amounts, shopCountry, phoneCurrency);
-  const total = findTotal(amounts, printedCurrency ?? phoneCurrency);
+  const expected = expectedCurrency && isCurrency(expectedCurrency) ? expectedCurrency : null;
+  const printedCurrency = findCurrency(amounts, shopCountry, expected);
+  const total = findTotal(amounts, printedCurrency ?? expected);
 
   return {
     merchant: findMerchant(rows),
     total,
-    currency: printedCurrency ?? (total === null ? null : phoneCurrency),
+    currency: printedCurrency ?? (total === null ? null : expected),
     date: findDate(rows, usualOrder({ currency: printedCurrency, country: shopCountry }, locale)),
     reference: findReference(rows),
   };

@@ -36,6 +36,6 @@ export async function readDraftReceipt(
     system.logFault(fault);
     return null;
   });
-  const reading = readReceipt(text ?? '', { ...system.locale(), currency });
+  const reading = readReceipt(text ?? '', system.locale(), currency);
   return { status: 'read', photo, file, text, reading };
 }

@@ -1,4 +1,5 @@
 import { aCase, anEmail } from 'test/builders';
+import { LOCALES } from 'test/fakes/FakeSystem';
 import { PDF_START, RECEIPT, textShownIn } from 'test/sampleFiles';
 import { TestPhone } from 'test/TestPhone';
 import {
@@ -114,6 +115,15 @@ describe('evidence detail', () => {
     await tap('Add amount to the case');
 
     expect(await phone.rows('cases')).toMatchObject([{ amountMinor: 4800, currency: 'JPY' }]);
+  });
+
+  it('reads a euro receipt’s day first, also in a euro case on an American phone', async () => {
+    const phone = await TestPhone.create({ cases: [aCase()], locale: LOCALES.us });
+    await open(phone, RECEIPT, ALREADY_READ);
+
+    await tap('Add date to the case');
+
+    expect(await phone.rows('cases')).toMatchObject([{ incidentDate: '2027-01-04' }]);
   });
 
   it('shows the end of a long e-mail on "Read all"', async () => {

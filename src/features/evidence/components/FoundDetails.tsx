@@ -27,7 +27,7 @@ export function FoundDetails({ item }: { item: Evidence }): ReactNode {
   const text = isUsersOwnWords ? null : (item.ocrText ?? item.text);
   const { currency } = claim;
   const reading = useMemo(
-    () => readReceipt(text?.slice(0, READ_LENGTH) ?? '', { ...locale, currency }),
+    () => readReceipt(text?.slice(0, READ_LENGTH) ?? '', locale, currency),
     [text, locale, currency],
   );
   const details = detailsLacking(claim, reading, {
